@@ -1,0 +1,7 @@
+import type { Migration } from 'kysely';
+import * as core from './001-core';
+
+/** In order. A released migration is never edited: add another. */
+export const migrations: Record<string, Migration> = {
+  '001-core': core,
+};

@@ -1,0 +1,68 @@
+import type { Kysely } from 'kysely';
+import type { ItemKind } from '@bowls/domain/items';
+
+// Both databases hold the same column types: flags are 0 or 1, and dates and instants are ISO text.
+export type Flag = 0 | 1;
+
+/** The shared tables. Each topic's folder adds its own to this interface. */
+export interface Tables {
+  users: {
+    id: string;
+    email: string;
+    displayName: string;
+    passwordHash: string | null;
+    pushOptIn: Flag;
+    createdAt: string;
+  };
+  sessions: { tokenHash: string; userId: string; lastUsedAt: string };
+  clubs: {
+    id: string;
+    name: string;
+    searchKey: string;
+    type: 'club' | 'association';
+    town: string;
+    timeZone: string;
+    parentAssociationId: string | null;
+    /** The last notice before the club joined its association; its followers hear only later ones. */
+    joinedSince: number;
+    deletedAt: string | null;
+  };
+  clubAdmins: { clubId: string; userId: string };
+  /** Following a club or listening to a live event. `since` is the last notice before it began. */
+  subscriptions: { userId: string; kind: 'club' | 'live'; targetId: string; since: number };
+  items: {
+    id: string;
+    kind: ItemKind;
+    clubId: string;
+    name: string;
+    draft: Flag;
+    revision: number;
+    version: number;
+    createdBy: string;
+    createdAt: string;
+    updatedAt: string;
+    deletedAt: string | null;
+  };
+  history: {
+    itemId: string;
+    revision: number;
+    line: number;
+    userId: string;
+    at: string;
+    summary: string;
+    was: string | null;
+  };
+  notices: {
+    id: number;
+    topic: string;
+    itemId: string | null;
+    authorId: string;
+    title: string;
+    body: string;
+    link: string;
+    createdAt: string;
+  };
+  noticeCounter: { last: number };
+}
+
+export type Db = Kysely<Tables>;

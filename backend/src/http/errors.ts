@@ -1,0 +1,51 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { LIMITS, Refusal, type RefusalKind } from '@bowls/domain/common';
+
+const STATUS: Record<RefusalKind, number> = {
+  signedOut: 401,
+  forbidden: 403,
+  missing: 404,
+  conflict: 409,
+  tooLarge: 413,
+  rule: 422,
+  tooFast: 429,
+  unavailable: 503,
+};
+
+const MAX_FIELDS_NAMED = 20;
+
+function refusalOf(error: FastifyError) {
+  if (error instanceof Refusal) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const faults = error.validation
+      .slice(0, MAX_FIELDS_NAMED)
+      .map(
+        ({ instancePath, message = '' }) => [instancePath.slice(1).replaceAll('/', '.'), message] as const,
+      );
+    const message = faults[0]?.filter(Boolean).join(': ') ?? error.message;
+    return new Refusal('rule', 'invalid', message, { fields: Object.fromEntries(faults.toReversed()) });
+  }
+  if (error.statusCode === 413) {
+    return new Refusal(
+      'tooLarge',
+      'too_large',
+      `That is too large. The limit is ${LIMITS.uploadBytes / 2 ** 20} MB.`,
+    );
+  }
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const refusal = refusalOf(error);
+  if (refusal) {
+    const { kind, code, message, details } = refusal;
+    return reply.code(STATUS[kind]).send({ code, message, details });
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return reply.code(400).send({ code: 'unreadable', message: 'That request could not be read.' });
+  }
+  request.log.error(error);
+  return reply
+    .code(500)
+    .send({ code: 'server_error', message: 'Something went wrong on the server. Try again.' });
+}

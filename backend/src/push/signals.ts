@@ -1,0 +1,30 @@
+import type { Change } from '@bowls/domain/items';
+import type { NoticeRow } from '../database/notices/notices';
+import type { Db } from '../database/tables';
+
+/** What a committed write tells every server process. */
+export type Signal =
+  | { type: 'notice'; notice: NoticeRow }
+  | { type: 'change'; change: Change }
+  | { type: 'list'; clubId: string; list: string }
+  /** A member's follows, rights, settings or sign-ins have changed. */
+  | { type: 'account'; userId: string }
+  /** Something has changed for everyone who hears a topic. */
+  | { type: 'audience'; topic: string }
+  | { type: 'watch'; userId: string; streamId: string; topics: string[] };
+
+export interface SignalListener {
+  onSignal(signal: Signal): void;
+  /** Signals may have been lost, so open streams must start again. */
+  onGap(): void;
+}
+
+/** Signals arrive in commit order, and only for writes that committed. */
+export interface SignalBus {
+  /** False while signals from other processes cannot be heard. */
+  readonly connected: boolean;
+  beforeCommit(db: Db, signals: Signal[]): Promise<void>;
+  afterCommit(signals: Signal[]): void;
+  listen(listener: SignalListener): Promise<void>;
+  close(): Promise<void>;
+}

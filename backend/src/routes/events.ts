@@ -1,0 +1,58 @@
+import * as z from 'zod';
+import { Refusal, field } from '@bowls/domain/common';
+import { noticeId, streamQuery, watchedTopics } from '@bowls/domain/notices';
+import { lastNoticeId } from '../database/notices/notices';
+import { Hub } from '../push/hub';
+import { Stream } from '../push/stream';
+import { transact } from '../services/transact';
+import type { Routes } from './types';
+
+export const eventRoutes: Routes = async (api, { context }) => {
+  const hub = new Hub(context);
+  await context.bus.listen(hub);
+  api.addHook('preClose', async () => hub.close());
+
+  api.get(
+    '/events',
+    {
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Server-sent notices and changes; Last-Event-ID replays missed notices',
+        querystring: streamQuery,
+        headers: z.looseObject({ 'last-event-id': noticeId.optional() }),
+      },
+    },
+    async (request, reply) => {
+      const latest = await lastNoticeId(context.db);
+      if (!context.bus.connected) throw new Refusal('unavailable', 'unavailable', 'Try again in a moment.');
+      // An id from beyond the latest comes from before a backup was restored.
+      const cursor = Math.min(Number(request.headers['last-event-id'] ?? latest), latest);
+
+      const response = reply.hijack().raw;
+      if (response.destroyed) return;
+      for (const [name, value = ''] of Object.entries(reply.getHeaders())) response.setHeader(name, value);
+      response
+        .writeHead(200, { 'content-type': 'text/event-stream', 'x-accel-buffering': 'no' })
+        .flushHeaders();
+      const stream = new Stream(request.query.stream, request.caller, cursor, response);
+      response.once('close', () => hub.remove(stream));
+      await hub.add(stream);
+    },
+  );
+
+  api.put(
+    '/events/:id/topics',
+    {
+      schema: {
+        summary: 'Say which items and club lists are on screen, for the stream opened with ?stream=id',
+        params: field.idParams,
+        body: watchedTopics,
+      },
+    },
+    // By the bus, since another process may hold the stream.
+    ({ caller, params, body }) =>
+      transact(context, async ({ signal }) =>
+        signal({ type: 'watch', userId: caller.id, streamId: params.id, topics: body.topics }),
+      ),
+  );
+};

@@ -1,0 +1,16 @@
+import { authRoutes } from './auth';
+import { clubRoutes } from './clubs';
+import { eventRoutes } from './events';
+import { healthRoutes } from './health';
+import { itemRoutes } from './items';
+import { noticeRoutes } from './notices';
+import type { Routes } from './types';
+
+/** By the heading under which the OpenAPI file lists them. */
+export const ROUTES: Record<string, Routes[]> = {
+  Health: [healthRoutes],
+  Accounts: [authRoutes],
+  Clubs: [clubRoutes],
+  Items: [itemRoutes],
+  Notices: [noticeRoutes, eventRoutes],
+};

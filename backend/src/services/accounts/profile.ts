@@ -1,0 +1,16 @@
+import type { User } from '@bowls/domain/accounts';
+import type { Context } from '../../context';
+import { getUser } from '../../database/accounts/users';
+import { subscriptionsOf } from '../../database/notices/subscriptions';
+
+export async function profileOf({ db }: Context, userId: string): Promise<User> {
+  const { id, displayName, email, pushOptIn } = await getUser(db, userId);
+  const follows = (await subscriptionsOf(db, userId)).filter(({ kind }) => kind === 'club');
+  return {
+    id,
+    displayName,
+    email,
+    pushOptIn: pushOptIn === 1,
+    followedClubIds: follows.map(({ targetId }) => targetId),
+  };
+}

@@ -1,0 +1,31 @@
+import type { Context } from '../context';
+import type { Db } from '../database/tables';
+import type { Signal } from '../push/signals';
+
+/** An open transaction. Use its `db`: on SQLite the context's own would wait for this one for ever. */
+export interface Write {
+  db: Db;
+  now: string;
+  /** Sent if and when the transaction commits. */
+  signal: (signal: Signal) => void;
+}
+
+export async function transact<Result>(context: Context, work: (write: Write) => Promise<Result>) {
+  const signals: Signal[] = [];
+  const result = await context.db.transaction().execute(async (db) => {
+    const done = await work({
+      db,
+      now: context.now().toISOString(),
+      signal: (signal) => signals.push(signal),
+    });
+    await context.bus.beforeCommit(db, signals);
+    return done;
+  });
+  context.bus.afterCommit(signals);
+  return result;
+}
+
+/** Several reads that all see one moment, so that a draw is never half before and half after a result. */
+export function snapshot<Result>(context: Context, read: (db: Db) => Promise<Result>) {
+  return context.db.transaction().setIsolationLevel('repeatable read').execute(read);
+}

@@ -1,0 +1,7 @@
+export * from './dates';
+export * as field from './fields';
+export { FORMATS, type Format, type List } from './fields';
+export * from './limits';
+export * from './names';
+export * from './refusal';
+export * from './words';

@@ -1,0 +1,16 @@
+export const LIMITS = {
+  name: 120,
+  notes: 4000,
+  passwordMin: 10,
+  passwordMax: 128,
+  entrants: 512,
+  score: 999,
+  teams: 64,
+  leagueFixtures: 5000,
+  fixtureRows: 1000,
+  liveGames: 8,
+  ends: 100,
+  shotsPerEnd: 8,
+  signatureBytes: 200 * 1024,
+  uploadBytes: 2 * 1024 * 1024,
+} as const;

@@ -1,0 +1,5 @@
+/** "1 bye", "3 byes" */
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
+
+export const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);

@@ -1,0 +1,2 @@
+export * from './applyChange';
+export * from './schemas';

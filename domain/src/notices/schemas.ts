@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import { field } from '../common';
+import type { Change } from '../items';
+
+export const notice = z.object({
+  id: z.string().describe('A number that rises in the order in which notices were saved'),
+  topic: z.string(),
+  title: z.string(),
+  body: z.string(),
+  link: z.string().describe('A path in the app'),
+  createdAt: z.string(),
+  read: z.boolean(),
+});
+export type Notice = z.infer<typeof notice>;
+
+export const noticeId = z.string().regex(/^\d{1,9}$/, 'That is not a notice id');
+
+export const clubTopic = (id: string) => `club:${id}`;
+export const liveTopic = (id: string) => `live:${id}`;
+export const itemTopic = (id: string) => `item:${id}`;
+
+export const MAX_WATCHED_TOPICS = 50;
+
+export const watchedTopics = z.object({
+  topics: z.array(z.templateLiteral([z.enum(['item', 'club']), ':', z.uuid()])).max(MAX_WATCHED_TOPICS),
+});
+
+export const streamQuery = z.object({ stream: field.id.optional() });
+
+/** What the event stream carries, by event name. */
+export type PushMessage =
+  | { event: 'ready'; data: Record<string, never> }
+  | { event: 'notice'; data: Notice }
+  | { event: 'change'; data: Change }
+  /** One of a club's lists is out of date; `list` is its last path segment, such as "leagues". */
+  | { event: 'list'; data: { clubId: string; list: string } }
+  /** The member's own follows, rights or settings have changed. */
+  | { event: 'account'; data: Record<string, never> };

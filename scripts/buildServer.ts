@@ -1,0 +1,16 @@
+import { build } from 'esbuild';
+import backend from '../backend/package.json';
+
+export async function buildServer(outdir: string) {
+  await build({
+    entryPoints: ['backend/src/cli.ts'],
+    outdir,
+    bundle: true,
+    // What is imported on demand (PDFs, workbooks, PostgreSQL) stays out of an idle server's memory.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(backend.dependencies).filter((name) => !name.startsWith('@bowls/')),
+  });
+}

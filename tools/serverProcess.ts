@@ -1,0 +1,53 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const BUILT_SERVER = fileURLToPath(new URL('../dist/server/cli.js', import.meta.url));
+
+/** Runs the built server on a free loopback port and a scratch folder, which `close` removes. */
+export async function serverProcess(settings: Record<string, string> = {}) {
+  const scratch = mkdtempSync(join(tmpdir(), 'bowls-'));
+  // Nothing is inherited, so an operator's DATABASE_URL can never be written to by mistake.
+  const env = { PORT: '0', DATA_DIR: scratch, RATE_LIMITS: 'off', ...settings };
+  let running = await launch(env);
+  const { url } = running;
+
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    if (running.child.kill(signal)) await once(running.child, 'exit');
+  }
+
+  return {
+    url,
+    dataDir: env.DATA_DIR,
+    get pid() {
+      return running.child.pid;
+    },
+    stop,
+    /** After `stop`: the same address and data again. */
+    async start() {
+      running = await launch({ ...env, PORT: new URL(url).port });
+    },
+    async close() {
+      await stop();
+      rmSync(scratch, { recursive: true, force: true });
+    },
+  };
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof serverProcess>>;
+
+async function launch(env: Record<string, string>) {
+  const child = spawn(process.execPath, [BUILT_SERVER], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const url = await new Promise<string>((started, failed) => {
+    child.once('exit', (code) => failed(new Error(`The server stopped with code ${code}`)));
+    child.stdout.setEncoding('utf8').on('data', (output: string) => {
+      const address = /is at (http\S+)/.exec(output)?.[1];
+      if (address) started(address);
+      else process.stderr.write(output);
+    });
+  });
+  return { child, url };
+}
