@@ -1,0 +1,9 @@
+import { HomeTab } from '@/components/shell/HomeTab';
+
+export default function Tab() {
+  return (
+    <HomeTab tab="scorecards" whenEmpty="Scorecards will appear here.">
+      {() => null}
+    </HomeTab>
+  );
+}

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { credentials } from '@bowls/domain/accounts';
+import { useSubmit } from '@/hooks/useSubmit';
+import { signIn } from '@/services/accounts';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { EMAIL_INPUT, PasswordField, TextField } from '../forms/fields';
+import { WelcomeFrame } from './WelcomeFrame';
+
+export function SignInPage() {
+  const params = useLocalSearchParams<{ next?: string }>();
+  const form = useForm({ resolver: zodResolver(credentials), defaultValues: { email: '', password: '' } });
+  const { submit, busy, problem } = useSubmit(form, signIn);
+  return (
+    <WelcomeFrame title="Sign in" intro="Welcome back to the green.">
+      <TextField
+        control={form.control}
+        name="email"
+        label="Email address"
+        {...EMAIL_INPUT}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        onSubmitEditing={submit}
+      />
+      <Banner message={problem} />
+      <Button label="Sign in" onPress={submit} busy={busy} />
+      <Button
+        kind="tinted"
+        label="Create an account"
+        onPress={() => router.replace({ pathname: '/register', params })}
+      />
+    </WelcomeFrame>
+  );
+}

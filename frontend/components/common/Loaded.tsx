@@ -1,0 +1,72 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { sayWhen } from '@bowls/domain/common';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { Failure, isRefusal } from '@/services/failure';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+export type Loading<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt' | 'isFetching'> & {
+  refetch: () => Promise<unknown>;
+};
+
+/** What the server has refused, say since it was deleted, is not shown from an old copy. */
+export const shownData = <Data,>({ data, error }: Loading<Data>) => (isRefusal(error) ? undefined : data);
+
+interface Props<Data> {
+  query: Loading<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** A query's data under its offline line, or else a skeleton or the reason why there is none. */
+export function Loaded<Data>({ query, skeleton, children }: Props<Data>) {
+  const data = shownData(query);
+  if (data === undefined) return <NotLoaded query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <Freshness query={query} />
+      {children(data)}
+    </>
+  );
+}
+
+export function NotLoaded({ query, skeleton = <Skeleton /> }: Omit<Props<unknown>, 'children'>) {
+  const online = useIsOnline();
+  const { error, refetch, isFetching } = query;
+  if (error && isRefusal(error))
+    return <EmptyState icon="search-off" title="Nothing to show" message={error.message} />;
+  if (!online) {
+    const message = 'This has not been opened on this device yet. It will load when you have a signal.';
+    return <EmptyState icon="cloud-off" title="You're offline" message={message} />;
+  }
+  if (!error) return skeleton;
+  return (
+    <EmptyState icon="cloud-off" title="That didn't load" message={error.message}>
+      <Button label="Try again" icon="refresh" onPress={refetch} busy={isFetching} />
+    </EmptyState>
+  );
+}
+
+/** Says how old a copy is whenever it could not be refreshed. */
+export function Freshness({
+  query: { error, dataUpdatedAt, refetch, isFetching },
+}: {
+  query: Loading<unknown>;
+}) {
+  const online = useIsOnline();
+  if (online && !error) return null;
+  const when = sayWhen(format(dataUpdatedAt, 'yyyy-MM-dd'), format(dataUpdatedAt, 'HH:mm'));
+  const isServerFault = online && error instanceof Failure && error.kind === 'server';
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off"
+      message={`${isServerFault ? "Couldn't refresh" : 'Offline'} – last updated ${when}`}
+      action={online && <Button kind="plain" label="Try again" onPress={refetch} busy={isFetching} />}
+    />
+  );
+}

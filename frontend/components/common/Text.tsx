@@ -1,0 +1,32 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type Palette, type, useColors } from '../theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof type;
+  color?: keyof Palette;
+  /** Marks it as a heading for screen readers. The header band's title is level 1. */
+  level?: 1 | 2 | 3;
+  centred?: boolean;
+  /** Takes the spare width of its row, and wraps within it. */
+  grow?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', level, centred, grow, style, ...rest }: Props) {
+  const colors = useColors();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[
+        faces[variant],
+        { color: colors[color] },
+        centred && styles.centred,
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const faces = StyleSheet.create(type);
+const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1, minWidth: 0 } });

@@ -1,0 +1,69 @@
+import { Icon } from '../common/Icon';
+import { Row } from '../common/layout';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+import { radius, space, themed } from '../theme';
+import { type LabelProps, Labelled } from './Labelled';
+
+export interface ChoiceProps<Value> extends LabelProps {
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few options, all in view. */
+export function Choice<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...labels
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <Labelled {...labels}>
+      <Row gap="sm" wrap role="radiogroup" aria-label={labels.label}>
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Tappable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              aria-label={option.label}
+              onPress={() => onChange(option.value)}
+              style={[styles.option, chosen && styles.chosen]}
+            >
+              <Icon
+                name={chosen ? 'check-circle' : 'radio-button-unchecked'}
+                color={chosen ? 'green' : 'quiet'}
+                size={20}
+              />
+              <Text variant="strong" color={chosen ? 'green' : 'text'} style={styles.label}>
+                {option.label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Labelled>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    minWidth: 128,
+    maxWidth: '100%',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.green, backgroundColor: colors.greenTint },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,69 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Club } from '@bowls/domain/clubs';
+import { type List, capitalised, sayInstant } from '@bowls/domain/common';
+import { type DeletedItem, ITEM_KINDS, itemPath } from '@bowls/domain/items';
+import { useAction } from '@/hooks/useAction';
+import { api } from '@/services/api';
+import { toast } from '@/store/toasts';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { Loaded } from '../common/Loaded';
+import { ClubGate } from '../shell/ClubGate';
+import { Screen } from '../shell/Screen';
+
+export function DeletedPage() {
+  return (
+    <ClubGate title="Deleted items" parent="/settings" adminOnly>
+      {(club) => <Deleted club={club} />}
+    </ClubGate>
+  );
+}
+
+function Deleted({ club }: { club: Club }) {
+  const client = useQueryClient();
+  const query = useQuery({
+    queryKey: ['deleted', club.id],
+    queryFn: () => api.get<List<DeletedItem>>(`/clubs/${club.id}/deleted`),
+  });
+  const restore = useAction(async ({ kind, id, name }: DeletedItem) => {
+    await api.post(`${itemPath(kind, id)}/restore`);
+    toast.good(`${name} restored`);
+    await client.invalidateQueries();
+  });
+
+  return (
+    <Screen title="Deleted items" subtitle={club.name} parent="/settings" onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="delete-outline"
+              title="Nothing has been deleted"
+              message="Whatever you delete waits here to be restored."
+            />
+          ) : (
+            <Card flush>
+              {items.map((item) => (
+                <ListRow
+                  key={item.id}
+                  title={item.name}
+                  detail={`${capitalised(ITEM_KINDS[item.kind].noun)}, deleted ${sayInstant(item.deletedAt, club.timeZone)}`}
+                  trailing={
+                    <Button
+                      kind="tinted"
+                      label="Restore"
+                      aria-label={`Restore ${item.name}`}
+                      onPress={() => restore.run(item)}
+                    />
+                  }
+                />
+              ))}
+            </Card>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useQuestion } from '@/store/confirm';
+import { Button } from '../common/Button';
+import { Row } from '../common/layout';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+
+export function Confirmation() {
+  const asked = useQuestion((state) => state.asked);
+  if (!asked) return null;
+  const { title, message, lines = [], action, cancel = 'Cancel', danger, answer } = asked;
+  return (
+    <Sheet
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <Row wrap>
+          <Button grow kind="plain" label={cancel} onPress={() => answer(false)} />
+          <Button grow kind={danger ? 'danger' : 'main'} label={action} onPress={() => answer(true)} />
+        </Row>
+      }
+    >
+      <Text>{message}</Text>
+      {lines.map((line, index) => (
+        <Text key={index} variant="strong">
+          {line}
+        </Text>
+      ))}
+    </Sheet>
+  );
+}

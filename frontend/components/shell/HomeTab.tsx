@@ -1,0 +1,82 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { Club } from '@bowls/domain/clubs';
+import { useClubList } from '@/hooks/useClubList';
+import { useIsAdmin } from '@/hooks/useClubs';
+import { ClubSwitcher } from '../clubs/ClubSwitcher';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Loaded } from '../common/Loaded';
+import { Bell } from '../notices/Bell';
+import { useIsWide } from '../theme';
+import { BandButton } from './BandButton';
+import { ClubGate } from './ClubGate';
+import { Screen } from './Screen';
+import { TABS } from './tabs';
+
+interface Props<Summary> {
+  tab: keyof typeof TABS;
+  /** One sentence under the empty state's title. */
+  whenEmpty: string;
+  /** The Create button that admins see. */
+  create?: { label: string; href: Href };
+  /** Shown above the list whether or not it loads. */
+  above?: (club: Club) => ReactNode;
+  children: (items: Summary[], club: Club) => ReactNode;
+}
+
+/** One of Home's five tabs: the chosen club's list of that kind. */
+export function HomeTab<Summary>(props: Props<Summary>) {
+  return (
+    <ClubGate title={TABS[props.tab].label}>
+      {(club) => <ClubTab key={club.id} {...props} club={club} />}
+    </ClubGate>
+  );
+}
+
+function ClubTab<Summary>({
+  tab,
+  whenEmpty,
+  create,
+  above,
+  children,
+  club,
+}: Props<Summary> & { club: Club }) {
+  const { label, icon, list } = TABS[tab];
+  const query = useClubList<Summary>(club.id, list);
+  const isAdmin = useIsAdmin(club.id);
+  const wide = useIsWide();
+  return (
+    <Screen
+      title={label}
+      subtitle={<ClubSwitcher club={club} />}
+      aboveTabs={!wide}
+      onRefresh={query.refetch}
+      actions={
+        <>
+          <Bell />
+          {!wide && <BandButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />}
+        </>
+      }
+    >
+      {isAdmin && create && (
+        <Button
+          icon="add"
+          label={create.label}
+          onPress={() => router.push(create.href)}
+          style={wide && { alignSelf: 'flex-start' }}
+        />
+      )}
+      {above?.(club)}
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length > 0 ? (
+            children(items, club)
+          ) : (
+            <EmptyState icon={icon} title="Your club has nothing published yet" message={whenEmpty} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { findFocusedRoute, useNavigation } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack, router, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useLiveCache } from '@/hooks/useLiveCache';
+import { PushContext } from '@/hooks/usePush';
+import { keepCopies } from '@/services/keptCopies';
+import { streamChannel } from '@/services/push/streamChannel';
+import { newQueryClient } from '@/services/queryClient';
+import { restoreRemembered } from '@/store/remembered';
+import { type Session, useSession } from '@/store/session';
+import { useNoticeAlerts } from '../notices/useNoticeAlerts';
+import { useIsWide } from '../theme';
+import { Sidebar } from './Sidebar';
+
+/** Everything behind the sign-in. Each sign-in gets a cache and a connection of its own. */
+export function MemberFrame() {
+  const session = useSession((state) => state.session);
+  return session ? <Account key={session.token} {...session} /> : <ToSignIn />;
+}
+
+function ToSignIn() {
+  const state = useNavigation().getState();
+  const href = useUnstableGlobalHref();
+  // Until its navigator has been drawn, only the navigation state knows which screen a link asked for.
+  const [wanted] = useState((state && findFocusedRoute(state)?.path) ?? href);
+  useEffect(() => {
+    const isWorthReturning = wanted !== '/' && !useSession.getState().leftByChoice;
+    router.replace({ pathname: '/sign-in', params: isWorthReturning ? { next: wanted } : {} });
+  }, [wanted]);
+  return null;
+}
+
+function Account({ token, userId }: Session) {
+  const [client] = useState(newQueryClient);
+  const [channel] = useState(() => streamChannel(token));
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    const keeping = keepCopies(client, userId);
+    void Promise.allSettled([keeping, restoreRemembered(userId)]).then(() => setRestored(true));
+    return () => void keeping.then((stop) => stop());
+  }, [client, userId]);
+
+  // Only once the screens are listening, so that no replayed notice goes unheard.
+  useEffect(() => (restored ? channel.register() : undefined), [channel, restored]);
+
+  return (
+    <QueryClientProvider client={client}>
+      <PushContext value={channel}>{restored && <Screens />}</PushContext>
+    </QueryClientProvider>
+  );
+}
+
+function Screens() {
+  useLiveCache();
+  useNoticeAlerts();
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {useIsWide() && <Sidebar />}
+      <View style={{ flex: 1 }}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
+    </View>
+  );
+}

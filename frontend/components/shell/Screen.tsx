@@ -1,0 +1,115 @@
+import type { Href } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/hooks/usePageTitle';
+import { goBack } from '@/lib/navigation';
+import { Column, Row } from '../common/layout';
+import { Text } from '../common/Text';
+import { PAGE_WIDTH, space, themed } from '../theme';
+import { Band } from './Band';
+import { BandButton } from './BandButton';
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Shows Back, which leads here if the screen was opened by its address. */
+  parent?: Href;
+  /** `BandButton`s or a `Menu`. */
+  actions?: ReactNode;
+  /** The main buttons, kept in view above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** The content fills the screen and does its own scrolling, as a long list must. See `usePageStyle`. */
+  fixed?: boolean;
+  /** The tab bar below already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+  children: ReactNode;
+}
+
+/** Every member's screen: the header band, a page that scrolls, and a footer. */
+export function Screen({
+  title,
+  subtitle,
+  parent,
+  actions,
+  footer,
+  onRefresh,
+  fixed,
+  aboveTabs,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottom = { paddingBottom: aboveTabs ? 0 : insets.bottom };
+  usePageTitle(title);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+      <Band style={[styles.band, { paddingTop: insets.top + space.md }]}>
+        {parent && <BandButton icon="arrow-back" label="Back" onPress={() => goBack(parent)} />}
+        <Column gap="none" grow>
+          <Text variant="title" color="onBand" level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text variant="small" color="onBand" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </Column>
+        <Row gap="sm">{actions}</Row>
+      </Band>
+      <View style={[styles.fill, !footer && bottom]}>
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.page}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, bottom]}>
+          <View style={[styles.page, styles.buttons]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Pull to refresh, for a list that scrolls by itself. */
+export function useRefreshControl(onRefresh: ScreenProps['onRefresh']) {
+  const [refreshing, setRefreshing] = useState(false);
+  function refresh() {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  }
+  return onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+}
+
+/** The page's width, gutter and spacing, for the content of a list on a `fixed` screen. */
+export const usePageStyle = () => useStyles().page;
+
+const useStyles = themed((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
+  page: { width: '100%', maxWidth: PAGE_WIDTH, alignSelf: 'center', padding: space.lg, gap: space.lg },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline },
+  buttons: { paddingVertical: space.md, gap: space.sm },
+}));

@@ -1,0 +1,83 @@
+import { type Href, router, usePathname } from 'expo-router';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../common/Icon';
+import { Column } from '../common/layout';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+import { radius, space, themed, useTextScale } from '../theme';
+import { Brand } from './Brand';
+import { TABS } from './tabs';
+
+export function Sidebar() {
+  const styles = useStyles();
+  const path = usePathname();
+  const { top } = useSafeAreaInsets();
+  const width = 100 + 132 * useTextScale();
+  return (
+    <View role="navigation" aria-label="Home" style={[styles.sidebar, { width, paddingTop: top }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.brand}>
+          <Brand />
+        </View>
+        <Column gap="xs" style={styles.tabs}>
+          {Object.values(TABS).map(({ label, icon, href, list }) => (
+            <Entry
+              key={label}
+              label={label}
+              icon={icon}
+              href={href}
+              current={path === href || path.startsWith(`/${list}/`)}
+            />
+          ))}
+        </Column>
+        <Entry label="Settings" icon="settings" href="/settings" current={path.startsWith('/settings')} />
+      </ScrollView>
+    </View>
+  );
+}
+
+function Entry({
+  label,
+  icon,
+  href,
+  current,
+}: {
+  label: string;
+  icon: IconName;
+  href: Href;
+  current: boolean;
+}) {
+  const styles = useStyles();
+  // Going back to a tab closes what is above it, so that screens do not pile up.
+  const open = () => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href));
+  return (
+    <Tappable
+      role="link"
+      aria-label={label}
+      aria-current={current && 'page'}
+      onPress={open}
+      style={[styles.entry, current && styles.lit]}
+    >
+      <Icon name={icon} color={current ? 'green' : 'quiet'} />
+      <Text variant="label" color={current ? 'green' : 'text'}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  sidebar: { backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.hairline },
+  content: { flexGrow: 1, padding: space.md },
+  brand: { padding: space.sm, paddingBottom: space.xl },
+  tabs: { flexGrow: 1 },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  lit: { backgroundColor: colors.greenTint },
+}));

@@ -1,0 +1,57 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { selectionAsync } from 'expo-haptics';
+import { Platform, View } from 'react-native';
+import { Icon } from '../common/Icon';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+import { radius, space, themed, useIsWide } from '../theme';
+import { TABS } from './tabs';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  if (useIsWide()) return null;
+
+  function open(name: string) {
+    if (Platform.OS !== 'web') void selectionAsync();
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="navigation" aria-label="Home" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {Object.entries(TABS).map(([name, { label, icon }]) => {
+          const current = state.routes[state.index]?.name === name;
+          const color = current ? 'green' : 'quiet';
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={current}
+              aria-label={label}
+              onPress={() => open(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.lozenge, current && styles.lit]}>
+                <Icon name={icon} color={color} />
+              </View>
+              <Text variant="tag" color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
+  // Widths follow the labels, since "Competitions" does not fit a fifth of a small phone.
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  lozenge: { paddingHorizontal: space.md, paddingVertical: 2, borderRadius: radius.round },
+  lit: { backgroundColor: colors.greenTint },
+  // Five labels cannot double in size and stay side by side; the header names the tab in full size.
+  label: { fontSize: 12, lineHeight: 16 },
+}));

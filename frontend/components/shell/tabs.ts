@@ -1,0 +1,8 @@
+/** Home's tabs, by route name. `list` is the last segment of the club's list in the API. */
+export const TABS = {
+  index: { label: 'Competitions', icon: 'emoji-events', href: '/', list: 'competitions' },
+  leagues: { label: 'Leagues', icon: 'leaderboard', href: '/leagues', list: 'leagues' },
+  fixtures: { label: 'Fixtures', icon: 'event', href: '/fixtures', list: 'fixture-lists' },
+  live: { label: 'Live', icon: 'sensors', href: '/live', list: 'live-events' },
+  scorecards: { label: 'Scorecards', icon: 'edit-note', href: '/scorecards', list: 'scorecards' },
+} as const;

@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './measures';
+export * from './type';
+export * from './useTheme';

@@ -1,0 +1,35 @@
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useAppearance } from '@/store/appearance';
+import { PALETTES, type Palette } from './colors';
+
+const SIDEBAR_FROM = 768;
+
+export function useScheme() {
+  const choice = useAppearance((state) => state.choice);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return choice === 'automatic' ? system : choice;
+}
+
+export const useColors = () => PALETTES[useScheme()];
+
+/** Makes a hook for styles that depend on the theme. Both sheets are built once, not on each render. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles) {
+  const sheets = {
+    light: StyleSheet.create(build(PALETTES.light)),
+    dark: StyleSheet.create(build(PALETTES.dark)),
+  };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}
+
+/** How much the reader has enlarged text, for layouts that must know a line's height. */
+export function useTextScale() {
+  const { fontScale } = useWindowDimensions();
+  return Platform.OS === 'web'
+    ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+    : fontScale;
+}
+
+/** True where the sidebar replaces the tabs. */
+export const useIsWide = () => useWindowDimensions().width >= SIDEBAR_FROM;

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Club } from '@bowls/domain/clubs';
+import type { List } from '@bowls/domain/common';
+import { api } from '@/services/api';
+import { remember, useRemembered } from '@/store/remembered';
+import { useUserId } from '@/store/session';
+
+export const useMyClubs = () =>
+  useQuery({ queryKey: ['me', 'clubs'], queryFn: () => api.get<List<Club>>('/me/clubs'), staleTime: 60_000 });
+
+export const chooseClub = (id: string) => remember('club', id);
+
+/** The club that Home shows. */
+export function useChosenClub() {
+  const clubs = useMyClubs().data?.items;
+  const chosen = useRemembered<string>('club');
+  return clubs?.find(({ id }) => id === chosen) ?? clubs?.find(({ type }) => type === 'club') ?? clubs?.[0];
+}
+
+/** Any club, followed or not. */
+export function useClub(id: string | undefined) {
+  const mine = useMyClubs().data?.items;
+  const followed = mine?.find((club) => club.id === id);
+  const other = useQuery({
+    queryKey: ['me', 'club', id],
+    queryFn: () => api.get<Club>(`/clubs/${id}`),
+    enabled: Boolean(id && mine && !followed),
+  });
+  return followed ?? other.data;
+}
+
+/** Decides only which controls show: the server checks every write for itself. */
+export function useIsAdmin(clubId: string | undefined) {
+  const userId = useUserId();
+  return useClub(clubId)?.adminUserIds.includes(userId) ?? false;
+}

@@ -1,0 +1,20 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { acceptChange, clubListKey } from '@/services/items';
+import { usePushMessages } from './usePush';
+
+/** Keeps the query cache true to what the server pushes. */
+export function useLiveCache() {
+  const client = useQueryClient();
+  usePushMessages(({ event, data }) => {
+    if (event === 'change') acceptChange(client, data);
+    if (event === 'list') void client.invalidateQueries({ queryKey: clubListKey(data.clubId, data.list) });
+    if (event === 'account') void client.invalidateQueries({ queryKey: ['me'] });
+    if (event === 'ready') {
+      // Back in touch. Open items are told their revisions; anything else may have moved on unheard.
+      void client.invalidateQueries(
+        { predicate: ({ queryKey, state }) => queryKey[0] !== 'item' || state.status === 'error' },
+        { cancelRefetch: false },
+      );
+    }
+  });
+}

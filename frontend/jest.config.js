@@ -1,0 +1,12 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  globalSetup: '<rootDir>/tests/support/startServer.js',
+  globalTeardown: '<rootDir>/tests/support/stopServer.js',
+  resolver: '<rootDir>/tests/support/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };

@@ -1,0 +1,8 @@
+import { type Href, router } from 'expo-router';
+
+/** A screen opened by its address has nothing behind it, so it goes to its parent instead. */
+export const goBack = (parent: Href) => (router.canGoBack() ? router.back() : router.replace(parent));
+
+/** A path from a notice or a query string. Anything that could leave the app becomes Home. */
+export const appPath = (path: string | undefined) =>
+  (path && /^\/(?![/\\])\S*$/.test(path) ? path : '/') as Href;

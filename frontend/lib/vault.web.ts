@@ -1,0 +1,7 @@
+const KEY = 'sign-in';
+
+export const vault: typeof import('./vault').vault = {
+  read: async () => localStorage.getItem(KEY),
+  write: async (value) => localStorage.setItem(KEY, value),
+  clear: async () => localStorage.removeItem(KEY),
+};
