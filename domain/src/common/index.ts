@@ -1,4 +1,5 @@
 export * from './dates';
+export * from './ends';
 export * as field from './fields';
 export { FORMATS, type Format, type List } from './fields';
 export * from './limits';

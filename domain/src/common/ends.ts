@@ -1,0 +1,19 @@
+/** What each side scored on one end, on a card or in a live game. */
+export interface EndShots {
+  shotsA: number;
+  shotsB: number;
+}
+
+export const totalsOf = (ends: readonly EndShots[]) => ({
+  totalA: ends.reduce((sum, end) => sum + end.shotsA, 0),
+  totalB: ends.reduce((sum, end) => sum + end.shotsB, 0),
+});
+
+/** Each end with its number and the score after it. */
+export const withRunningTotals = (ends: readonly EndShots[]) =>
+  ends.map(({ shotsA, shotsB }, index) => ({
+    endNo: index + 1,
+    shotsA,
+    shotsB,
+    ...totalsOf(ends.slice(0, index + 1)),
+  }));
