@@ -9,6 +9,8 @@ export interface Tables {
   users: {
     id: string;
     email: string;
+    /** The member has shown that the address is theirs, by a code or through a sign-in provider. */
+    emailConfirmed: Flag;
     displayName: string;
     passwordHash: string | null;
     pushOptIn: Flag;

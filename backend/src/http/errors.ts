@@ -39,6 +39,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const refusal = refusalOf(error);
   if (refusal) {
     const { kind, code, message, details } = refusal;
+    if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
     return reply.code(STATUS[kind]).send({ code, message, details });
   }
   if (error.statusCode && error.statusCode < 500) {

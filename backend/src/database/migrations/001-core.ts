@@ -5,6 +5,7 @@ export async function up(db: Kysely<unknown>) {
   await createTable(db, 'users', ['id'])
     .addColumn('id', 'text', required)
     .addColumn('email', 'text', (column) => column.notNull().unique())
+    .addColumn('emailConfirmed', 'integer', required)
     .addColumn('displayName', 'text', required)
     .addColumn('passwordHash', 'text')
     .addColumn('pushOptIn', 'integer', required)

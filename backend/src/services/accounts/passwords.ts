@@ -13,7 +13,17 @@ export async function register(context: Context, { email, password, displayName 
   const id = randomUUID();
   const passwordHash = await hashPassword(password);
   const createdAt = context.now().toISOString();
-  if (!(await insertUser(context.db, { id, email, displayName, passwordHash, pushOptIn: 1, createdAt }))) {
+  if (
+    !(await insertUser(context.db, {
+      id,
+      email,
+      emailConfirmed: 0,
+      displayName,
+      passwordHash,
+      pushOptIn: 1,
+      createdAt,
+    }))
+  ) {
     const message = 'That email address already has an account. Sign in instead.';
     throw conflict('email_taken', message, { fields: { email: message } });
   }
