@@ -3,6 +3,7 @@ import { readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { deferSharedScript } from './deferSharedScript';
 
 const COMPRESSIBLE = /\.(js|css|html|ttf|json|svg)$/;
 
@@ -12,6 +13,7 @@ export async function buildWeb(folder: string) {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  await deferSharedScript(join(folder, 'index.html'));
   const files = (await readdir(folder, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map((file) => precompress(join(folder, file))));
 }

@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { watchConnectivity } from '@/lib/connectivity';
+import { loadSharedScriptWithScreens } from '@/lib/sharedScript';
 import { newQueryClient } from '@/services/queryClient';
 import { restoreAppearance } from '@/store/appearance';
 import { restoreSession, useUserId } from '@/store/session';
@@ -16,6 +17,7 @@ import { Toasts } from './Toasts';
 
 void preventAutoHideAsync();
 watchConnectivity();
+loadSharedScriptWithScreens();
 
 /** Starts from what the device has kept, and waits for no network. */
 export function AppFrame() {
