@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import backend from '../backend/package.json';
+import { dependencies } from '../package.json';
 
 export async function buildServer(outdir: string) {
   await build({
@@ -11,6 +11,6 @@ export async function buildServer(outdir: string) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    external: Object.keys(backend.dependencies).filter((name) => !name.startsWith('@bowls/')),
+    external: Object.keys(dependencies),
   });
 }

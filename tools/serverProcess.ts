@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
 const BUILT_SERVER = fileURLToPath(new URL('../dist/server/cli.js', import.meta.url));
@@ -10,9 +11,9 @@ const BUILT_SERVER = fileURLToPath(new URL('../dist/server/cli.js', import.meta.
 /** Runs the built server on a free loopback port and a scratch folder, which `close` removes. */
 export async function serverProcess(settings: Record<string, string> = {}) {
   const scratch = mkdtempSync(join(tmpdir(), 'bowls-'));
-  // Nothing is inherited, so an operator's DATABASE_URL can never be written to by mistake.
+  // Nothing is inherited and no .env file is in reach, so an operator's DATABASE_URL can never be written to by mistake.
   const env = { PORT: '0', DATA_DIR: scratch, RATE_LIMITS: 'off', ...settings };
-  let running = await launch(env);
+  let running = await launch(env, scratch);
   const { url } = running;
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
@@ -28,7 +29,7 @@ export async function serverProcess(settings: Record<string, string> = {}) {
     stop,
     /** After `stop`: the same address and data again. */
     async start() {
-      running = await launch({ ...env, PORT: new URL(url).port });
+      running = await launch({ ...env, PORT: new URL(url).port }, scratch);
     },
     async close() {
       await stop();
@@ -39,8 +40,8 @@ export async function serverProcess(settings: Record<string, string> = {}) {
 
 export type ServerProcess = Awaited<ReturnType<typeof serverProcess>>;
 
-async function launch(env: Record<string, string>) {
-  const child = spawn(process.execPath, [BUILT_SERVER], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+async function launch(env: Record<string, string>, cwd: string) {
+  const child = spawn(process.execPath, [BUILT_SERVER], { env, cwd, stdio: ['ignore', 'pipe', 'inherit'] });
   const url = await new Promise<string>((started, failed) => {
     child.once('exit', (code) => failed(new Error(`The server stopped with code ${code}`)));
     child.stdout.setEncoding('utf8').on('data', (output: string) => {
@@ -50,4 +51,12 @@ async function launch(env: Record<string, string>) {
     });
   });
   return { child, url };
+}
+
+/** Runs one of the operator's commands to its end, with these settings and no others. */
+export async function runCommand(args: string[], env: Record<string, string> = {}) {
+  const child = spawn(process.execPath, [BUILT_SERVER, ...args], { env, cwd: dirname(BUILT_SERVER) });
+  child.stdin.end();
+  const [stdout, stderr] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')]);
+  return { code: child.exitCode, stdout, stderr };
 }

@@ -6,6 +6,7 @@ import { migrate } from './database/migrate';
 import { openDatabase } from './database/open';
 import { api } from './http/api';
 import { answerError } from './http/errors';
+import { protect } from './http/protect';
 import { serveWebApp } from './http/webApp';
 import { localBus } from './push/localBus';
 
@@ -19,7 +20,11 @@ interface Options {
 
 /** The whole server, not yet listening. */
 export async function buildApp(config: Config, { webRoot, now = () => new Date(), prepare }: Options = {}) {
-  const app = Fastify({ logger: { level: config.LOG_LEVEL }, bodyLimit: LIMITS.uploadBytes });
+  const app = Fastify({
+    logger: { level: config.LOG_LEVEL },
+    bodyLimit: LIMITS.uploadBytes,
+    trustProxy: config.TRUST_PROXY,
+  });
   const db = await openDatabase(config);
   const bus = config.DATABASE_URL
     ? (await import('./push/postgresBus')).postgresBus(config.DATABASE_URL)
@@ -33,6 +38,7 @@ export async function buildApp(config: Config, { webRoot, now = () => new Date()
   await migrate(db);
   await prepare?.(app);
   app.setErrorHandler(answerError);
+  await protect(app, config);
   await app.register(api, { prefix: '/api', context });
   if (webRoot) await serveWebApp(app, webRoot);
   return { app, context };
