@@ -1,14 +1,11 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { LIMITS } from '@bowls/domain/common';
 import type { Config } from './config';
-import type { Context } from './context';
-import { migrate } from './database/migrate';
-import { openDatabase } from './database/open';
 import { api } from './http/api';
 import { answerError } from './http/errors';
 import { protect } from './http/protect';
 import { serveWebApp } from './http/webApp';
-import { localBus } from './push/localBus';
+import { openContext } from './openContext';
 
 interface Options {
   /** The folder of the built web app. */
@@ -19,23 +16,18 @@ interface Options {
 }
 
 /** The whole server, not yet listening. */
-export async function buildApp(config: Config, { webRoot, now = () => new Date(), prepare }: Options = {}) {
+export async function buildApp(config: Config, { webRoot, now, prepare }: Options = {}) {
   const app = Fastify({
     logger: { level: config.LOG_LEVEL },
     bodyLimit: LIMITS.uploadBytes,
     trustProxy: config.TRUST_PROXY,
+    // For receiving a request: long enough for an upload on a poor signal, and no longer.
+    requestTimeout: 120_000,
+    frameworkErrors: answerError,
   });
-  const db = await openDatabase(config);
-  const bus = config.DATABASE_URL
-    ? (await import('./push/postgresBus')).postgresBus(config.DATABASE_URL)
-    : localBus();
-  const context: Context = { config, db, bus, now, log: app.log };
-  app.addHook('onClose', async () => {
-    await bus.close();
-    await db.destroy();
-  });
+  const { context, close } = await openContext(config, app.log, now);
+  app.addHook('onClose', close);
 
-  await migrate(db);
   await prepare?.(app);
   app.setErrorHandler(answerError);
   await protect(app, config);

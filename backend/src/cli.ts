@@ -1,8 +1,31 @@
 #!/usr/bin/env node
+import { existsSync } from 'node:fs';
 import { program } from 'commander';
+import { description, name, version } from '../../package.json';
+import { backup, restore } from './commands/backup';
 import { serve } from './commands/serve';
 
-program.name('bowling-competition-manager');
+if (existsSync('.env')) process.loadEnvFile();
+
+program
+  .name(name)
+  .description(description)
+  .version(version)
+  .addHelpText(
+    'afterAll',
+    '\nSettings come from the environment, and from a .env file in the current folder.',
+  );
 program.command('serve', { isDefault: true }).description('serve the API and the web app').action(serve);
+program
+  .command('backup')
+  .description('copy all the data to one file, even while the server runs')
+  .argument('<file>', 'a name that is not in use yet')
+  .action(backup);
+program
+  .command('restore')
+  .description('put a backup into SQLite or PostgreSQL, with the server stopped')
+  .argument('<file>', 'a backup of either database')
+  .option('--replace', 'replace the data that is there, keeping a copy of it')
+  .action(restore);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

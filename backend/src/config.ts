@@ -27,6 +27,7 @@ const settings = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'Use the form postgres://user:password@host/database' })
     .optional(),
+  DATABASE_TIMEOUT: wholeNumber(1, 600).default(12),
   DAILY_BACKUPS: wholeNumber(0, 365).default(7),
   TRUST_PROXY: commaSeparated(proxyAddress).optional(),
   CORS_ORIGINS: commaSeparated(origin).default([]),
@@ -46,3 +47,9 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'),
   );
 }
+
+/** Names the setting to look at when something that depends on it fails. */
+export const blame = <Result>(setting: string, work: () => Promise<Result>) =>
+  work().catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`${setting}: ${cause.message || cause.code}`, { cause });
+  });

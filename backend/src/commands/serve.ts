@@ -1,12 +1,30 @@
 import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
-import { readConfig } from '../config';
+import { IN_MEMORY, blame, readConfig } from '../config';
+
+// Within the 30 seconds that the compose file allows, and systemd's 90.
+const GRACE_MS = 20_000;
 
 export async function serve() {
   const config = readConfig(process.env);
   // The built server is in dist/server, beside dist/web.
-  const { app } = await buildApp(config, { webRoot: fileURLToPath(new URL('../web', import.meta.url)) });
-  const address = await app.listen({ port: config.PORT, host: config.HOST });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  const { app, context } = await buildApp(config, {
+    webRoot: fileURLToPath(new URL('../web', import.meta.url)),
+  });
+  if (!config.DATABASE_URL && config.DATA_DIR !== IN_MEMORY && config.DAILY_BACKUPS > 0) {
+    const { keepDailyBackups } = await import('../backups/shelf');
+    app.addHook('onClose', keepDailyBackups(context));
+  }
+  const address = await blame('HOST and PORT', () => app.listen({ port: config.PORT, host: config.HOST }));
+  // Not `once`: under npm, Ctrl-C arrives twice, and the second would end the process at once.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop(app));
   console.log(`Bowling Competition Manager is at ${address}`);
+}
+
+/** Finishes the requests in flight, without waiting for their connections to fall out of use. */
+function stop(app: FastifyInstance) {
+  setInterval(() => app.server.closeIdleConnections(), 50).unref();
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+  return app.close();
 }

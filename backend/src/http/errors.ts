@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { LIMITS, Refusal, type RefusalKind } from '@bowls/domain/common';
+import { outageOf } from '../database/outage';
 
 const STATUS: Record<RefusalKind, number> = {
   signedOut: 401,
@@ -11,6 +12,17 @@ const STATUS: Record<RefusalKind, number> = {
   rule: 422,
   tooFast: 429,
   unavailable: 503,
+};
+
+const OUTAGES = {
+  full: {
+    code: 'storage_full',
+    message: "The server's disk is full, so that was not saved. Tell whoever looks after it.",
+  },
+  lost: {
+    code: 'unavailable',
+    message: "The server can't use its database just now. Try again in a minute.",
+  },
 };
 
 const MAX_FIELDS_NAMED = 20;
@@ -45,7 +57,10 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   if (error.statusCode && error.statusCode < 500) {
     return reply.code(400).send({ code: 'unreadable', message: 'That request could not be read.' });
   }
-  request.log.error(error);
+  // Not the whole error: PostgreSQL's carry the values of the row.
+  request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack }, error.message);
+  const outage = outageOf(error);
+  if (outage) return reply.code(503).header('retry-after', 30).send(OUTAGES[outage]);
   return reply
     .code(500)
     .send({ code: 'server_error', message: 'Something went wrong on the server. Try again.' });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import pg from 'pg';
+import type { Db } from '../database/tables';
 import type { Signal, SignalBus, SignalListener } from './signals';
 
 const CHANNEL = 'bowls_signals';
@@ -13,25 +14,50 @@ function payloadOf(signal: Signal) {
   return JSON.stringify({ ...signal, change: { ...signal.change, patch: undefined } });
 }
 
+/** How many server processes are running on this database. */
+export async function countListeners(db: Db) {
+  const { rows } = await sql`
+    select pid from pg_stat_activity where datname = current_database() and application_name = ${CHANNEL}
+  `.execute(db);
+  return rows.length;
+}
+
 /** NOTIFY is part of the transaction, so every process, the writer included, hears in commit order. */
-export function postgresBus(connectionString: string): SignalBus {
-  let client: pg.Client | undefined;
-  let retry: NodeJS.Timeout | undefined;
+export function postgresBus(connectionString: string, timeoutMs: number): SignalBus {
+  let current: pg.Client | undefined;
+  let timer: NodeJS.Timeout | undefined;
   let connected = false;
   let closed = false;
 
   async function connect(listener: SignalListener) {
-    client = new pg.Client({ connectionString, keepAlive: true, connectionTimeoutMillis: 5000 });
+    const client = new pg.Client({
+      connectionString,
+      application_name: CHANNEL,
+      connectionTimeoutMillis: timeoutMs,
+      query_timeout: timeoutMs,
+    });
+    current = client;
     client.on('error', () => {});
     client.on('notification', ({ payload = '' }) => listener.onSignal(JSON.parse(payload) as Signal));
     client.once('end', () => {
       connected = false;
+      clearTimeout(timer);
       listener.onGap();
-      if (!closed) retry = setTimeout(() => connect(listener).catch(() => client?.end()), RETRY_MS);
+      // A failed attempt ends too, and so leads to the next.
+      if (!closed) timer = setTimeout(() => connect(listener).catch(() => {}), RETRY_MS);
     });
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    await keepListening(client);
+  }
+
+  /** A connection that has died silently looks like a quiet one, so it is asked to listen again and again. */
+  async function keepListening(client: pg.Client) {
+    await client.query(`listen ${CHANNEL}`).catch(async (error: Error) => {
+      await client.end();
+      throw error;
+    });
     connected = true;
+    if (!closed) timer = setTimeout(() => keepListening(client).catch(() => {}), timeoutMs);
   }
 
   return {
@@ -40,16 +66,15 @@ export function postgresBus(connectionString: string): SignalBus {
     },
     async beforeCommit(db, signals) {
       if (signals.length === 0) return;
-      await sql`select pg_notify(${CHANNEL}, payload) from unnest(${signals.map(payloadOf)}::text[]) as payload`.execute(
-        db,
-      );
+      const payloads = sql`unnest(${signals.map(payloadOf)}::text[])`;
+      await sql`select pg_notify(${CHANNEL}, payload) from ${payloads} as payload`.execute(db);
     },
     afterCommit() {},
     listen: connect,
     async close() {
       closed = true;
-      clearTimeout(retry);
-      await client?.end();
+      clearTimeout(timer);
+      await current?.end();
     },
   };
 }

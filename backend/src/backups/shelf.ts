@@ -1,0 +1,41 @@
+import { existsSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Config } from '../config';
+import type { Context } from '../context';
+import { writeBackup } from './write';
+
+const CHECK_EVERY_MS = 3_600_000;
+
+const folderOf = ({ DATA_DIR }: Config) => join(DATA_DIR, 'backups');
+
+/** Where the data from before a migration or a restore is kept. These files are never removed. */
+export const pathBefore = (config: Config, event: string) => join(folderOf(config), `before-${event}.sqlite`);
+
+/** Named after the migration, so that one which fails at every start cannot fill the disk with copies. */
+export const backUpBefore = (config: Config, migration: string) =>
+  writeBackup(config, pathBefore(config, migration));
+
+/** Makes today's backup unless there is one, and only then lets the oldest go. */
+export async function backUpToday(config: Config, now: Date) {
+  const folder = folderOf(config);
+  const path = join(folder, `daily-${now.toISOString().slice(0, 10)}.sqlite`);
+  if (existsSync(path)) return;
+  await writeBackup(config, path);
+
+  const daily = (await readdir(folder)).filter((name) => name.startsWith('daily-')).sort();
+  const kept = daily.filter((name) => name.endsWith('.sqlite')).slice(-config.DAILY_BACKUPS);
+  for (const name of daily) if (!kept.includes(name)) await rm(join(folder, name));
+}
+
+/** Returns a function that stops it. A failure is logged and tried again in an hour. */
+export function keepDailyBackups({ config, log, now }: Context) {
+  const attempt = () =>
+    backUpToday(config, now()).catch((error) => log.error(error, 'The daily backup failed'));
+  let latest = attempt();
+  const timer = setInterval(() => (latest = latest.then(attempt)), CHECK_EVERY_MS);
+  return async () => {
+    clearInterval(timer);
+    await latest;
+  };
+}

@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import { readConfig } from '../config';
+
+export async function backup(file: string) {
+  const config = readConfig(process.env);
+  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  const { writeBackup } = await import('../backups/write');
+  await writeBackup(config, file);
+  console.log(`Backed up to ${file}`);
+}
+
+export async function restore(file: string, { replace = false }) {
+  const { restoreBackup } = await import('../backups/restore');
+  const keptAt = await restoreBackup(readConfig(process.env), file, replace);
+  console.log(`Restored from ${file}`);
+  if (keptAt) console.log(`What was here before is in ${keptAt}`);
+}

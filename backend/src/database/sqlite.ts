@@ -1,0 +1,59 @@
+import { existsSync } from 'node:fs';
+import Database from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db } from './tables';
+
+/** Only the live database is in WAL mode; a backup must be whole in one file. */
+export function openSqlite(path: string, journal: 'wal' | 'delete' = 'wal'): Db {
+  const file = new Database(path);
+  file.pragma(`journal_mode = ${journal}`);
+  // WAL's default may lose an acknowledged result in a power cut.
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+
+  // Preparing a statement costs more than running most of ours.
+  const statements = new LRUCache<string, Database.Statement>({
+    maxSize: 200_000,
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: (text) => file.prepare(text),
+  });
+
+  function prepare(text: string) {
+    const statement = statements.memo(text);
+    // SQLite would go on writing to a deleted file, and every result saved there would be lost.
+    if (!statement.readonly && !file.memory && !existsSync(path)) {
+      throw new Database.SqliteError(`${path} has been moved or deleted`, 'SQLITE_READONLY_DBMOVED');
+    }
+    return statement;
+  }
+
+  const database = {
+    prepare,
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+}
+
+/** Copies a database as it was at one moment, a few pages at a time, while others go on writing to it. */
+export async function copySqlite(from: string, to: string) {
+  const source = new Database(from, { fileMustExist: true });
+  try {
+    // An open read pins that moment; without it each write would start the copy again.
+    source.exec('begin').pragma('schema_version');
+    await source.backup(to);
+  } finally {
+    source.close();
+  }
+  const copy = new Database(to);
+  try {
+    copy.pragma('journal_mode = delete');
+    const verdict = copy.pragma('quick_check', { simple: true });
+    if (verdict !== 'ok') throw new Error(`${from} is damaged: ${verdict}`);
+  } finally {
+    copy.close();
+  }
+}
