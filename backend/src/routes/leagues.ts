@@ -1,0 +1,80 @@
+import { field } from '@bowls/domain/common';
+import {
+  fixtureEdit,
+  fixtureEdits,
+  leagueEdit,
+  leagueSummary,
+  leagueWithTable,
+  roundRobinPlan,
+  savedFixture,
+  savedFixtures,
+  teamRename,
+} from '@bowls/domain/league';
+import { deleteFixture, generateFixtures, saveFixture, saveFixtures } from '../services/league/fixtures';
+import { leagueView, listLeagues, renameTeam, saveLeague } from '../services/league/leagues';
+import type { Routes } from './types';
+
+export const leagueRoutes: Routes = async (api, { context }) => {
+  const params = field.idParams;
+  const league = { params, response: { 200: leagueWithTable } };
+  const saved = { params, response: { 200: savedFixtures } };
+
+  api.get(
+    '/clubs/:id/leagues',
+    { schema: { summary: "A club's leagues", params, response: { 200: field.listOf(leagueSummary) } } },
+    (request) => listLeagues(context, request.caller, request.params.id),
+  );
+
+  api.get(
+    '/leagues/:id',
+    { schema: { summary: 'A league, with its fixtures and table', ...league } },
+    (request, reply) => reply.sendItem(leagueView, request.params.id),
+  );
+
+  api.put(
+    '/leagues/:id',
+    { schema: { summary: 'Create or change a league', body: leagueEdit, ...league } },
+    async (request, reply) => {
+      await saveLeague(context, request.caller, request.params.id, request.body);
+      return reply.sendItem(leagueView, request.params.id);
+    },
+  );
+
+  api.post(
+    '/leagues/:id/rename-team',
+    { schema: { summary: 'Rename a team, keeping its results', body: teamRename, ...league } },
+    async (request, reply) => {
+      await renameTeam(context, request.caller, request.params.id, request.body);
+      return reply.sendItem(leagueView, request.params.id);
+    },
+  );
+
+  api.post(
+    '/leagues/:id/fixtures',
+    { schema: { summary: 'Save several fixtures or results, all or none', body: fixtureEdits, ...saved } },
+    (request) => saveFixtures(context, request.caller, request.params.id, request.body.fixtures),
+  );
+
+  api.post(
+    '/leagues/:id/generate',
+    { schema: { summary: 'Add a round robin of fixtures', body: roundRobinPlan, ...saved } },
+    (request) => generateFixtures(context, request.caller, request.params.id, request.body),
+  );
+
+  api.put(
+    '/league-fixtures/:id',
+    {
+      schema: {
+        summary: 'Add or change a fixture or its result',
+        params,
+        body: fixtureEdit,
+        response: { 200: savedFixture },
+      },
+    },
+    (request) => saveFixture(context, request.caller, request.params.id, request.body),
+  );
+
+  api.delete('/league-fixtures/:id', { schema: { summary: 'Delete a fixture', ...saved } }, (request) =>
+    deleteFixture(context, request.caller, request.params.id),
+  );
+};

@@ -1,0 +1,46 @@
+import { type Verdict, hasResult, verdictFor } from './results';
+import type { Fixture, FixtureDetails } from './schemas';
+
+const FORM_GAMES = 5;
+
+export interface MatchDay<Game = Fixture> {
+  date: string;
+  fixtures: Game[];
+}
+
+const ascending = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
+export const inPlayingOrder = <Game extends FixtureDetails>(fixtures: Game[]) =>
+  [...fixtures].sort(
+    (a, b) => ascending(a.date, b.date) || ascending(a.time ?? '', b.time ?? '') || ascending(a.home, b.home),
+  );
+
+export function matchDays<Game extends FixtureDetails>(fixtures: Game[]) {
+  const days: MatchDay<Game>[] = [];
+  for (const fixture of inPlayingOrder(fixtures)) {
+    const last = days.at(-1);
+    if (last?.date === fixture.date) last.fixtures.push(fixture);
+    else days.push({ date: fixture.date, fixtures: [fixture] });
+  }
+  return days;
+}
+
+/** The first match day on or after a date, or the last once the season is over. */
+export const dayFrom = (days: MatchDay[], date: string) =>
+  days.find((day) => day.date >= date) ?? days.at(-1);
+
+/** The night that a secretary most likely holds the cards for: the latest so far that lacks a result. */
+export function dayToScore(days: MatchDay[], today: string) {
+  const open = days.filter((day) => day.fixtures.some(({ status }) => status === 'scheduled'));
+  return open.filter(({ date }) => date <= today).at(-1) ?? open[0] ?? days.at(-1);
+}
+
+export const gamesOf = (fixtures: Fixture[], team: string) =>
+  inPlayingOrder(fixtures.filter(({ home, away }) => home === team || away === team));
+
+/** A team's last five results, oldest first. */
+export const recentForm = (fixtures: Fixture[], team: string): Verdict[] =>
+  gamesOf(fixtures, team)
+    .filter(hasResult)
+    .slice(-FORM_GAMES)
+    .flatMap((fixture) => verdictFor(fixture, fixture.home === team ? 'home' : 'away') ?? []);

@@ -1,0 +1,25 @@
+import type { Game } from '../reminders';
+import { fixturePath } from './news';
+import type { Fixture, League } from './schemas';
+import { sayPairing } from './words';
+
+/** A fixture as something to be reminded of, or null if it is not going ahead on its date. */
+export function gameOfFixture(league: Pick<League, 'name' | 'timeZone'>, fixture: Fixture): Game | null {
+  if (fixture.status !== 'scheduled') return null;
+  return {
+    type: 'leagueFixture',
+    id: fixture.id,
+    itemId: fixture.leagueId,
+    title: sayPairing(fixture),
+    detail: [league.name, fixture.venue].filter(Boolean).join(', '),
+    date: fixture.date,
+    time: fixture.time,
+    timeZone: league.timeZone,
+    link: fixturePath(fixture),
+  };
+}
+
+export function leagueGame(league: League, fixtureId: string) {
+  const fixture = league.fixtures.find(({ id }) => id === fixtureId);
+  return fixture ? gameOfFixture(league, fixture) : null;
+}

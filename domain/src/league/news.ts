@@ -1,0 +1,89 @@
+import { counted, sayDate } from '../common';
+import { itemPath } from '../items';
+import { type FixtureChange, isSameResult } from './fixtures';
+import { hasResult } from './results';
+import type { Fixture, League } from './schemas';
+import { sayFixture, sayPairing, sayWhenAndWhere } from './words';
+
+type Scoring = Pick<League, 'scoring'>;
+
+const MOST_RESULTS_NAMED = 12;
+
+export const fixturePath = ({ leagueId, id }: Pick<Fixture, 'id' | 'leagueId'>) =>
+  `${itemPath('league', leagueId)}/fixtures/${id}`;
+
+const sayInFull = (fixture: Fixture, league: Scoring) =>
+  fixture.status === 'scheduled'
+    ? sayFixture(fixture, league)
+    : `${sayFixture(fixture, league)}; ${sayWhenAndWhere(fixture)}`;
+
+function changeLine({ before, after }: FixtureChange, league: Scoring) {
+  const fact = sayFixture(after, league);
+  if (!before) return { summary: after.status === 'scheduled' ? `New fixture: ${fact}` : fact };
+
+  const was = sayInFull(before, league);
+  if (isSameResult(before, after)) {
+    const isMoved = before.date !== after.date || before.time !== after.time;
+    return { summary: `${isMoved ? 'Rearranged' : 'Changed'}: ${sayInFull(after, league)}`, was };
+  }
+  if (after.status === 'scheduled')
+    return { summary: `${hasResult(before) ? 'Result removed' : 'Rearranged'}: ${fact}`, was };
+  if (hasResult(before) && hasResult(after)) return { summary: `Corrected: ${fact}`, was };
+  return { summary: fact, was: before.status === 'scheduled' ? undefined : was };
+}
+
+export const removalLine = (fixture: Fixture, league: Scoring) => ({
+  summary: `Fixture removed: ${sayPairing(fixture)}, ${sayDate(fixture.date)}`,
+  was: hasResult(fixture) ? sayFixture(fixture, league) : undefined,
+});
+
+/** One save's history and its one notice. A large save is summed up, but a result that it replaces is always kept. */
+export function fixtureNews(changes: FixtureChange[], removed: Fixture[], league: Scoring) {
+  const linesFor = (some: FixtureChange[], gone: Fixture[]) => [
+    ...some.map((change) => changeLine(change, league)),
+    ...gone.map((fixture) => removalLine(fixture, league)),
+  ];
+  const [first] = changes;
+  if (changes.length + removed.length <= 1) {
+    const history = linesFor(changes, removed);
+    return {
+      history,
+      notice: { body: history[0]?.summary ?? '', ...(first && { link: fixturePath(first.after) }) },
+    };
+  }
+
+  const results = changes.filter(
+    ({ before, after }) => hasResult(after) && !(before && isSameResult(before, after)),
+  );
+  const added = changes.filter(({ before, after }) => !before && !hasResult(after));
+  const altered = changes.length - results.length - added.length;
+  const summary = [
+    results.length > 0 && counted(results.length, 'result'),
+    added.length > 0 && counted(added.length, 'new fixture'),
+    altered > 0 && `${counted(altered, 'fixture')} changed`,
+    removed.length > 0 && `${counted(removed.length, 'fixture')} removed`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  const named = results.slice(0, MOST_RESULTS_NAMED).map((change) => changeLine(change, league).summary);
+  if (results.length > named.length) named.push(`and ${results.length - named.length} more`);
+  const isOneNight = changes.every(({ after }) => after.date === first?.after.date);
+  const query = `?view=fixtures${isOneNight ? `&date=${first?.after.date}` : ''}`;
+  return {
+    history:
+      isOneNight && removed.length === 0
+        ? linesFor(changes, removed)
+        : [
+            { summary },
+            ...linesFor(
+              changes.filter(({ before }) => before && hasResult(before)),
+              removed.filter(hasResult),
+            ),
+          ],
+    notice: {
+      body: named.length > 0 ? `${summary}: ${named.join('; ')}` : summary,
+      ...(first && { link: itemPath('league', first.after.leagueId) + query }),
+    },
+  };
+}

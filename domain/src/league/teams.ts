@@ -1,0 +1,37 @@
+import { brokenRule, nameKey } from '../common';
+import type { LeagueEdit, Team } from './schemas';
+
+/** Finds a team however its name is cased or spaced. */
+export function teamFinder(roster: Team[]) {
+  const byKey = new Map(roster.map((team) => [nameKey(team.name), team]));
+  const bySpelling = new Map(roster.map((team) => [team.name, team]));
+  const find = (name: string) => bySpelling.get(name) ?? byKey.get(nameKey(name));
+  return {
+    find,
+    require(name: string, field: string) {
+      const team = find(name);
+      if (!team) throw brokenRule('unknown_team', `“${name}” is not a team in this league`, field);
+      return team;
+    },
+  };
+}
+
+export type TeamFinder = ReturnType<typeof teamFinder>;
+
+/** A team is known by its id where one is sent, and otherwise by its name. */
+export function reviseRoster(before: Team[], sent: NonNullable<LeagueEdit['teams']>, newId: () => string) {
+  const { find } = teamFinder(before);
+  const roster = sent.map((team) =>
+    typeof team === 'string' ? { id: find(team)?.id ?? newId(), name: team } : team,
+  );
+  if (roster.length < 2) throw brokenRule('too_few_teams', 'A league needs at least two teams', 'teams');
+
+  roster.forEach(({ id, name }, index) => {
+    const first = roster.findIndex((other) => other.id === id || nameKey(other.name) === nameKey(name));
+    if (first < index) {
+      const message = `“${name}” is listed twice, as teams ${first + 1} and ${index + 1}`;
+      throw brokenRule('duplicate_team', message, `teams.${index}.name`);
+    }
+  });
+  return roster;
+}

@@ -1,0 +1,74 @@
+import { sayWhen } from '../common';
+import { hasResult, otherSide, winningSide } from './results';
+import type { Adjustment, FixtureDetails, League, TableRow } from './schemas';
+
+type Scheme = Pick<League, 'scoring' | 'pointsWin' | 'pointsDraw'>;
+
+/** "37½", "−4" */
+export function sayFigure(figure: number) {
+  const size = Math.abs(figure);
+  return `${figure < 0 ? '−' : ''}${size % 1 ? `${Math.floor(size) || ''}½` : size}`;
+}
+
+const sayPoints = (points: number) =>
+  `${sayFigure(points)} ${points > 0 && points <= 1 ? 'point' : 'points'}`;
+
+/** "2", or "2=" where it is shared. */
+export const sayPosition = (table: TableRow[], row: TableRow) =>
+  `${row.position}${table.some((other) => other !== row && other.position === row.position) ? '=' : ''}`;
+
+/** The figures between a team's name and its points, on screen and on paper. */
+export const TABLE_COLUMNS: { short: string; long: string; say: (row: TableRow) => string }[] = [
+  { short: 'P', long: 'Played', say: (row) => `${row.played}` },
+  { short: 'W', long: 'Won', say: (row) => `${row.won}` },
+  { short: 'D', long: 'Drawn', say: (row) => `${row.drawn}` },
+  { short: 'L', long: 'Lost', say: (row) => `${row.lost}` },
+  { short: 'For', long: 'Shots for', say: (row) => `${row.shotsFor}` },
+  { short: 'Agst', long: 'Shots against', say: (row) => `${row.shotsAgainst}` },
+  {
+    short: 'Diff',
+    long: 'Shot difference',
+    say: ({ shotDifference }) => `${shotDifference > 0 ? '+' : ''}${sayFigure(shotDifference)}`,
+  },
+];
+
+export const ORDER_RULE =
+  'Teams are placed by points, then shot difference, then shots for. Teams level on all three share a position (=) and are listed by name.';
+
+export const sayScheme = ({ scoring, pointsWin, pointsDraw }: Scheme) =>
+  scoring === 'entered'
+    ? `Points are entered with each result, or ${sayPoints(pointsWin)} for a conceded game`
+    : `${sayPoints(pointsWin)} for a win and ${pointsDraw} for a draw`;
+
+/** "Oak: 2 points deducted (Unregistered player)" */
+export const sayAdjustment = ({ team, points, reason }: Adjustment) =>
+  `${team}: ${sayPoints(Math.abs(points))} ${points < 0 ? 'deducted' : 'added'} (${reason})`;
+
+export const sayPairing = ({ home, away }: Pick<FixtureDetails, 'home' | 'away'>) => `${home} v ${away}`;
+
+export function sayWhenAndWhere({ date, time, venue }: FixtureDetails) {
+  return `${sayWhen(date, time)}${venue ? `, at ${venue}` : ''}`;
+}
+
+/** The fact as a notice states it: "Oak beat Elm 20-11". */
+export function sayFixture(fixture: FixtureDetails, { scoring }: Pick<League, 'scoring'>) {
+  if (fixture.status === 'scheduled') return `${sayPairing(fixture)}, ${sayWhenAndWhere(fixture)}`;
+  if (!hasResult(fixture)) return `${sayPairing(fixture)} on ${sayWhen(fixture.date)} is ${fixture.status}`;
+
+  const winner = winningSide(fixture);
+  const first = winner ?? 'home';
+  const second = otherSide(first);
+  function pair(figure: 'Shots' | 'Points') {
+    const [ours, theirs] = [fixture[`${first}${figure}`], fixture[`${second}${figure}`]];
+    return ours === null || theirs === null ? '' : `${sayFigure(ours)}-${sayFigure(theirs)}`;
+  }
+  const points = scoring === 'entered' && pair('Points');
+  return [
+    `${fixture[first]} ${winner ? 'beat' : 'drew with'} ${fixture[second]}`,
+    pair('Shots'),
+    fixture.status === 'conceded' && '(conceded)',
+    points && `(points ${points})`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
