@@ -3,6 +3,7 @@ import { clubRoutes } from './clubs';
 import { eventRoutes } from './events';
 import { healthRoutes } from './health';
 import { itemRoutes } from './items';
+import { leagueFileRoutes } from './leagueFiles';
 import { leagueRoutes } from './leagues';
 import { noticeRoutes } from './notices';
 import type { Routes } from './types';
@@ -12,7 +13,7 @@ export const ROUTES: Record<string, Routes[]> = {
   Health: [healthRoutes],
   Accounts: [authRoutes],
   Clubs: [clubRoutes],
-  Leagues: [leagueRoutes],
+  Leagues: [leagueRoutes, leagueFileRoutes],
   Items: [itemRoutes],
   Notices: [noticeRoutes, eventRoutes],
 };

@@ -115,7 +115,7 @@ export function refuseIfTooMany(fixtureCount: number) {
   }
 }
 
-type Meeting = Pick<FixtureDetails, 'date' | 'home' | 'away'> & { time?: string | null };
+export type Meeting = Pick<FixtureDetails, 'date' | 'home' | 'away'> & { time?: string | null };
 
 export const meetingKey = ({ date, home, away }: Meeting) => `${date}\n${home}\n${away}`;
 

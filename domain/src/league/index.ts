@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './fixtures';
+export * from './forms';
 export * from './game';
 export * from './news';
 export * from './results';

@@ -8,6 +8,11 @@ export function teamFinder(roster: Team[]) {
   const find = (name: string) => bySpelling.get(name) ?? byKey.get(nameKey(name));
   return {
     find,
+    /** How many teams a line of text names. */
+    mentionedIn(text: string) {
+      const key = nameKey(text);
+      return [...byKey.keys()].filter((name) => name.length > 2 && key.includes(name)).length;
+    },
     require(name: string, field: string) {
       const team = find(name);
       if (!team) throw brokenRule('unknown_team', `“${name}” is not a team in this league`, field);

@@ -1,4 +1,4 @@
-import { sayWhen } from '../common';
+import { capitalised, sayTime, sayWhen } from '../common';
 import { hasResult, otherSide, winningSide } from './results';
 import type { Adjustment, FixtureDetails, League, TableRow } from './schemas';
 
@@ -71,4 +71,19 @@ export function sayFixture(fixture: FixtureDetails, { scoring }: Pick<League, 's
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** What a fixture's line needs besides its teams and shots: "6.30pm · Top green", or "Points 4-2". */
+export function sayFixtureNotes(fixture: FixtureDetails, { scoring }: Pick<League, 'scoring'>) {
+  const { status, time, venue, concededBy, homePoints, awayPoints } = fixture;
+  const points = scoring === 'entered' && homePoints !== null && awayPoints !== null;
+  const notes = hasResult(fixture)
+    ? [
+        concededBy && `Conceded by ${fixture[concededBy]}`,
+        points && `Points ${sayFigure(homePoints)}-${sayFigure(awayPoints)}`,
+      ]
+    : status === 'scheduled'
+      ? [time && sayTime(time), venue]
+      : [capitalised(status)];
+  return notes.filter(Boolean).join(' · ');
 }
