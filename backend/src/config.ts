@@ -31,6 +31,11 @@ const settings = z.object({
   DAILY_BACKUPS: wholeNumber(0, 365).default(7),
   TRUST_PROXY: commaSeparated(proxyAddress).optional(),
   CORS_ORIGINS: commaSeparated(origin).default([]),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'Use the form smtps://user:password@mail.example.org' })
+    .optional(),
+  MAIL_FROM: z.email('Use an address such as bowls@example.org').optional(),
+  PUBLIC_URL: origin.optional(),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });

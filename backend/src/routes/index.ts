@@ -6,6 +6,7 @@ import { itemRoutes } from './items';
 import { leagueFileRoutes } from './leagueFiles';
 import { leagueRoutes } from './leagues';
 import { noticeRoutes } from './notices';
+import { noticeSettingsRoutes, unsubscribeRoutes } from './noticeSettings';
 import type { Routes } from './types';
 
 /** By the heading under which the OpenAPI file lists them. */
@@ -15,5 +16,5 @@ export const ROUTES: Record<string, Routes[]> = {
   Clubs: [clubRoutes],
   Leagues: [leagueRoutes, leagueFileRoutes],
   Items: [itemRoutes],
-  Notices: [noticeRoutes, eventRoutes],
+  Notices: [noticeRoutes, noticeSettingsRoutes, unsubscribeRoutes, eventRoutes],
 };

@@ -1,5 +1,6 @@
 import '@date-fns/tz';
 import { configure } from '@testing-library/react-native';
+import './notificationCentre';
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -1,11 +1,13 @@
 import type { Migration } from 'kysely';
 import * as core from './001-core';
 import * as league from './003-league';
+import * as notices from './004-notices';
 import * as accounts from './007-accounts';
 
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
   '001-core': core,
   '003-league': league,
+  '004-notices': notices,
   '007-accounts': accounts,
 };

@@ -1,0 +1,62 @@
+import type { Db, Flag, Tables } from '../tables';
+
+type Settings = Omit<Tables['noticeSettings'], 'userId'>;
+
+const USUAL: Settings = { readUpTo: 0, shownUpTo: 0, emailOptIn: 0, unsubscribeToken: null };
+
+/** Nothing for an account that has gone. */
+export const findSettings = (db: Db, userId: string) =>
+  db
+    .selectFrom('users')
+    .leftJoin('noticeSettings', 'noticeSettings.userId', 'users.id')
+    .select([
+      'email',
+      'emailConfirmed',
+      'pushOptIn',
+      'readUpTo',
+      'shownUpTo',
+      'emailOptIn',
+      'unsubscribeToken',
+    ])
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+
+export const saveSettings = (db: Db, userId: string, changes: Partial<Settings>) =>
+  db
+    .insertInto('noticeSettings')
+    .values({ ...USUAL, ...changes, userId })
+    .onConflict((clash) => clash.column('userId').doUpdateSet(changes))
+    .execute();
+
+/** Never lowers the mark, whichever of a member's devices speaks last. */
+export const raiseMark = (db: Db, userId: string, mark: 'readUpTo' | 'shownUpTo', id: number) =>
+  db
+    .insertInto('noticeSettings')
+    .values({ ...USUAL, [mark]: id, userId })
+    .onConflict((clash) =>
+      clash
+        .column('userId')
+        .doUpdateSet({ [mark]: id })
+        .where(`noticeSettings.${mark}`, '<', id),
+    )
+    .execute();
+
+export const setPushOptIn = (db: Db, userId: string, pushOptIn: Flag) =>
+  db.updateTable('users').set({ pushOptIn }).where('id', '=', userId).execute();
+
+/** Does nothing if the member has since taken another address. */
+export const setAddressConfirmed = (db: Db, { id, email }: { id: string; email: string }) =>
+  db
+    .updateTable('users')
+    .set({ emailConfirmed: 1 })
+    .where('id', '=', id)
+    .where('email', '=', email)
+    .execute();
+
+export const stopEmails = (db: Db, token: string) =>
+  db
+    .updateTable('noticeSettings')
+    .set({ emailOptIn: 0 })
+    .where('unsubscribeToken', '=', token)
+    .returning('userId')
+    .executeTakeFirst();

@@ -1,0 +1,23 @@
+import type { Flag } from '../tables';
+
+declare module '../tables' {
+  interface Tables {
+    /** A member has no row until they change something. */
+    noticeSettings: {
+      userId: string;
+      /** Every notice up to this one has been read. */
+      readUpTo: number;
+      /** Notices up to this one are not emailed: the app showed them, or email was off. */
+      shownUpTo: number;
+      emailOptIn: Flag;
+      unsubscribeToken: string | null;
+    };
+    /** Notices read one at a time, beyond `readUpTo`. */
+    noticeReads: { userId: string; noticeId: number };
+    /** Of a club or an item. A lifted mute stays, so that what came meanwhile does not turn up as new. */
+    mutes: { userId: string; targetId: string; liftedAfter: number | null };
+    /** How far a member has been emailed a club's notices, and when they next may be. */
+    digests: { userId: string; clubId: string; mailedUpTo: number; notBefore: string };
+    emailCodes: { userId: string; purpose: string; codeHash: string; triesLeft: number; expiresAt: string };
+  }
+}

@@ -1,0 +1,18 @@
+import { useAction } from '@/hooks/useAction';
+import { toast } from '@/store/toasts';
+import type { MenuEntry } from '../common/Menu';
+import { useNoticeSettings, useSettingsWrites } from './useNoticeSettings';
+
+/** Mute or Unmute, for an item's More menu. A draft has no notices, so leave it out there. */
+export function useMuteEntry({ id, name }: { id: string; name: string }): MenuEntry {
+  const muted = useNoticeSettings().data?.mutedItems.some((item) => item.id === id) ?? false;
+  const { setMuted } = useSettingsWrites();
+  const toggle = useAction(async () => {
+    await setMuted(id, !muted);
+    toast.good(`${name} ${muted ? 'unmuted' : 'muted'}`);
+  });
+  const onPress = () => toggle.run();
+  return muted
+    ? { title: 'Unmute', detail: 'Hear of changes again', icon: 'notifications-active', onPress }
+    : { title: 'Mute', detail: 'Stop being told of changes', icon: 'notifications-off', onPress };
+}
