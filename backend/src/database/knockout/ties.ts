@@ -1,0 +1,71 @@
+import { LIMITS } from '@bowls/domain/common';
+import { type DrawSheet, type Place, type Tie, placesAround } from '@bowls/domain/knockout';
+import { inBatches } from '../batches';
+import type { Db } from '../tables';
+import type { TieRow } from './tables';
+
+const placeOf = ({ round, slot }: Place) => round * LIMITS.entrants + slot;
+
+const fromRow = ({ place, ...row }: TieRow): Tie => ({
+  ...row,
+  isBye: row.isBye === 1,
+  isAutomatic: row.isAutomatic === 1,
+});
+
+const toRow = (tie: Tie): TieRow => ({
+  ...tie,
+  place: placeOf(tie),
+  isBye: tie.isBye ? 1 : 0,
+  isAutomatic: tie.isAutomatic ? 1 : 0,
+});
+
+const tiesIn = (db: Db, competitionId: string) =>
+  db.selectFrom('ties').selectAll().where('competitionId', '=', competitionId).orderBy('place');
+
+export const entrantsIn = (db: Db, competitionId: string) =>
+  db.selectFrom('entrants').select(['id', 'label', 'withdrawnIn']).where('competitionId', '=', competitionId);
+
+export const tiesOf = async (db: Db, competitionId: string) =>
+  (await tiesIn(db, competitionId).execute()).map(fromRow);
+
+/** Where a tie is. None of this changes while the tie exists, so it can be read before taking the lock. */
+export const locateTie = (db: Db, id: string) =>
+  db
+    .selectFrom('ties')
+    .innerJoin('competitions', 'competitions.id', 'ties.competitionId')
+    .select(['competitionId', 'round', 'slot', 'finalRound'])
+    .where('ties.id', '=', id)
+    .executeTakeFirst();
+
+/** Only what a result can reach, so that saving one costs much the same in any size of draw. */
+export async function sheetAround(
+  db: Db,
+  tie: Place & { competitionId: string; finalRound: number },
+): Promise<DrawSheet> {
+  const places = placesAround(tie, tie.finalRound).map(placeOf);
+  const ties = (await tiesIn(db, tie.competitionId).where('place', 'in', places).execute()).map(fromRow);
+  const ids = [...new Set(ties.flatMap(({ sideAId, sideBId }) => [sideAId ?? '', sideBId ?? '']))];
+  const entrants = ids.length ? await entrantsIn(db, tie.competitionId).where('id', 'in', ids).execute() : [];
+  return { ties, entrants };
+}
+
+const CHANGEABLE = [
+  ...(['number', 'isBye', 'sideAId', 'sideBId', 'date', 'time', 'venue', 'version'] as const),
+  ...(['outcome', 'isAutomatic', 'scoreA', 'scoreB', 'winnerId', 'note'] as const),
+];
+
+export const saveTies = (db: Db, ties: Tie[]) =>
+  inBatches(ties.map(toRow), (batch) =>
+    db
+      .insertInto('ties')
+      .values(batch)
+      .onConflict((clash) =>
+        clash
+          .column('id')
+          .doUpdateSet(({ ref }) => Object.fromEntries(CHANGEABLE.map((key) => [key, ref(`excluded.${key}`)]))),
+      )
+      .execute(),
+  );
+
+export const deleteTies = (db: Db, competitionId: string) =>
+  db.deleteFrom('ties').where('competitionId', '=', competitionId).execute();

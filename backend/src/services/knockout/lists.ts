@@ -1,0 +1,58 @@
+import { type List, clubClock } from '@bowls/domain/common';
+import {
+  type CompetitionSummary,
+  MAX_OWN_NAMES,
+  type NextTie,
+  isPast,
+  nextTiesOf,
+  roundName,
+  statusOf,
+} from '@bowls/domain/knockout';
+import type { Caller, Context } from '../../context';
+import { loadKnockout, readPlayBy } from '../../database/knockout/competitions';
+import { competitionsOf, unplayedRoundsOf } from '../../database/knockout/summaries';
+import { standingIn } from '../../policies/clubs';
+import { snapshot } from '../transact';
+
+const total = (rounds: { unplayed: number }[]) => rounds.reduce((sum, { unplayed }) => sum + unplayed, 0);
+
+export const listCompetitions = (context: Context, caller: Caller, clubId: string) =>
+  snapshot(context, async (db): Promise<List<CompetitionSummary>> => {
+    const club = await standingIn(db, caller, clubId);
+    const today = clubClock(context.now(), club.timeZone).date;
+    const unplayed = await unplayedRoundsOf(db, clubId);
+    const rows = await competitionsOf(db, clubId, club.isAdmin);
+
+    const items = rows.map(({ draft, finalRound, outcome, ...row }) => {
+      const playBy = readPlayBy(row.playBy);
+      const rounds = unplayed.filter(({ competitionId }) => competitionId === row.id);
+      const entrants = row.entrants ?? 0;
+      const ties = finalRound > 0 ? entrants - 1 : 0;
+      const [current] = rounds;
+      return {
+        ...row,
+        status: statusOf(!draft, outcome !== null),
+        entrants,
+        ties,
+        played: ties - total(rounds),
+        overdue: total(rounds.filter(({ round }) => isPast(playBy[round], today))),
+        round: current ? roundName(current.round, finalRound) : null,
+        playBy: (current && playBy[current.round]) ?? null,
+      };
+    });
+    return { items };
+  });
+
+const dueDate = ({ date, playBy }: NextTie) => date ?? playBy ?? '9999';
+
+/** Soonest first, across the competitions that are under way. */
+export const listNextTies = (context: Context, caller: Caller, clubId: string, names: string) =>
+  snapshot(context, async (db): Promise<List<NextTie>> => {
+    await standingIn(db, caller, clubId);
+    const items: NextTie[] = [];
+    for (const { id, name, outcome } of await competitionsOf(db, clubId, false)) {
+      if (outcome !== null) continue;
+      items.push(...nextTiesOf(await loadKnockout(db, id, name, true), names.split('\n', MAX_OWN_NAMES)));
+    }
+    return { items: items.sort((a, b) => dueDate(a).localeCompare(dueDate(b))) };
+  });

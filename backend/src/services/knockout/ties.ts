@@ -1,0 +1,40 @@
+import { missing } from '@bowls/domain/common';
+import {
+  type TieEdit,
+  editTie,
+  readSheet,
+  showTie,
+  stageTitle,
+  statusOf,
+  tieLink,
+} from '@bowls/domain/knockout';
+import type { Caller, Context } from '../../context';
+import { locateTie, saveTies, sheetAround } from '../../database/knockout/ties';
+import { writeItem } from '../items/writeItem';
+
+export async function saveTie(context: Context, caller: Caller, id: string, edit: TieEdit) {
+  const found = await locateTie(context.db, id);
+  if (!found) throw missing('tie');
+
+  const target = { kind: 'competition', id: found.competitionId } as const;
+  const { answer, change } = await writeItem(context, caller, target, async ({ db, item, club }) => {
+    const before = await sheetAround(db, found);
+    // A redraw may have got the lock first.
+    const tie = before.ties.find((loaded) => loaded.id === id);
+    if (!tie) throw missing('tie');
+
+    const published = !item.draft;
+    const { ties, history, news } = editTie(before, tie, edit, { timeZone: club.timeZone, published });
+    const changed = ties.filter((after, index) => after !== before.ties[index]);
+    await saveTies(db, changed);
+
+    const shown = changed.map((saved) => showTie(saved, club.timeZone));
+    return {
+      answer: shown,
+      history,
+      patch: { rows: { ties: shown }, fields: { status: statusOf(published, ties.at(-1)?.outcome != null) } },
+      notice: { title: stageTitle(item.name, readSheet(before), tie), body: news, link: tieLink(item.id, id) },
+    };
+  });
+  return { ties: answer, change };
+}

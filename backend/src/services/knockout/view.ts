@@ -1,0 +1,22 @@
+import { type Competition, showTie, statusOf } from '@bowls/domain/knockout';
+import { findDisplayName, loadKnockout } from '../../database/knockout/competitions';
+import type { ItemView } from '../items/readItem';
+
+export const competitionView: ItemView<Competition> = {
+  kind: 'competition',
+  async load(db, head, draft) {
+    const { published, draw, ties, ...rest } = await loadKnockout(db, head.id, head.name, !draft);
+    return {
+      ...head,
+      ...rest,
+      status: statusOf(published, ties.at(-1)?.outcome != null),
+      draw: draw && {
+        mode: draw.mode,
+        order: draw.order,
+        drawnAt: draw.drawnAt,
+        drawnBy: (await findDisplayName(db, draw.drawnById)) ?? 'a former member',
+      },
+      ties: ties.map((tie) => showTie(tie, head.timeZone)),
+    };
+  },
+};

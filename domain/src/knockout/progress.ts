@@ -1,0 +1,84 @@
+import { clubInstant } from '../common';
+import { itemPath } from '../items';
+import type { Game } from '../reminders';
+import { goesBy } from './entryList';
+import type { Competition, NextTie, ShownTie, Tie } from './schemas';
+import { type DrawSheet, type SheetReader, isDecided, isIn, isReady, readSheet } from './sheet';
+import { sayPairing, sideName, stageTitle } from './words';
+
+export const showTie = (tie: Tie, timeZone: string): ShownTie => ({
+  ...tie,
+  scheduledAt: tie.date && tie.time && clubInstant(tie.date, tie.time, timeZone).toISOString(),
+  status: isDecided(tie) ? 'played' : tie.date ? 'scheduled' : 'pending',
+});
+
+export const statusOf = (published: boolean, isFinalDecided: boolean): Competition['status'] =>
+  !published ? 'draft' : isFinalDecided ? 'complete' : 'published';
+
+/** The draw, opened at one tie. It is the same address for bowlers and admins. */
+export const tieLink = (competitionId: string, tieId: string) =>
+  `${itemPath('competition', competitionId)}?tie=${tieId}`;
+
+/** `today` is on the club's clock. The play-by date itself is still in time. */
+export const isPast = (playBy: string | null | undefined, today: string) => playBy != null && playBy < today;
+
+/** The first tie still to play, or else the final. Its round is the one under way. */
+export const currentTie = ({ ties }: DrawSheet) => ties.find((tie) => !isDecided(tie)) ?? ties.at(-1);
+
+/** The tie that is ready to score after this one, going round to the top of the sheet if need be. */
+export function nextReadyTie({ ties }: DrawSheet, afterId: string) {
+  const index = ties.findIndex(({ id }) => id === afterId);
+  return [...ties.slice(index + 1), ...ties.slice(0, index)].find(isReady);
+}
+
+/** An entrant's next tie, or the one that was their last. */
+export const latestTieOf = ({ ties }: DrawSheet, entrantId: string) =>
+  ties.findLast((tie) => isIn(tie, entrantId));
+
+/** What is next for each of a bowler's entries. */
+export function nextTiesOf(
+  competition: DrawSheet & Pick<Competition, 'id' | 'name' | 'format' | 'playBy'>,
+  names: string[],
+): NextTie[] {
+  const sheet = readSheet(competition);
+  return competition.entrants.flatMap(({ id, label, withdrawnIn }) => {
+    const isTheirs = withdrawnIn === null && goesBy(names, label, competition.format);
+    const tie = isTheirs && latestTieOf(competition, id);
+    if (!tie || isDecided(tie)) return [];
+    const isChallenger = tie.sideAId === id;
+    return {
+      competitionId: competition.id,
+      tieId: tie.id,
+      title: stageTitle(competition.name, sheet, tie),
+      opponent: sideName(sheet, tie, isChallenger ? 'B' : 'A'),
+      isChallenger,
+      playBy: competition.playBy[tie.round] ?? null,
+      date: tie.date,
+      time: tie.time,
+      venue: tie.venue,
+    };
+  });
+}
+
+/** A tie as something to be reminded of, by its own date or else by its round's play-by date. */
+export function gameOf(competition: Competition, sheet: SheetReader, tie: Tie): Game | null {
+  const date = tie.date ?? competition.playBy[tie.round];
+  if (!date || isDecided(tie)) return null;
+  return {
+    type: 'tie',
+    id: tie.id,
+    itemId: competition.id,
+    title: sayPairing(sheet, tie),
+    detail: [stageTitle(competition.name, sheet, tie), tie.venue].filter(Boolean).join(' · '),
+    date,
+    time: tie.time,
+    timeZone: competition.timeZone,
+    link: tieLink(competition.id, tie.id),
+    isDeadline: tie.date === null,
+  };
+}
+
+export function tieGame(competition: Competition, tieId: string) {
+  const tie = competition.ties.find(({ id }) => id === tieId);
+  return tie ? gameOf(competition, readSheet(competition), tie) : null;
+}

@@ -1,0 +1,73 @@
+import type { Entrant, Tie } from './schemas';
+
+/** A draw, or as much of one as a result can reach: see `placesAround`. Ties are by round and then slot. */
+export interface DrawSheet {
+  entrants: Entrant[];
+  ties: Tie[];
+}
+
+export type Place = Pick<Tie, 'round' | 'slot'>;
+
+export const SIDES = ['A', 'B'] as const;
+export type Side = (typeof SIDES)[number];
+
+/** One line of a competition's history. */
+export interface Alteration {
+  summary: string;
+  was?: string | null;
+}
+
+const placeKey = ({ round, slot }: Place) => `${round}.${slot}`;
+
+export const placeAfter = ({ round, slot }: Place): Place => ({ round: round + 1, slot: slot >> 1 });
+
+export const placeBefore = ({ round, slot }: Place, side: Side): Place => ({
+  round: round - 1,
+  slot: slot * 2 + SIDES.indexOf(side),
+});
+
+/** A tie's way to the final, and the ties that feed each step of it. */
+export function placesAround(place: Place, finalRound: number): Place[] {
+  const feeders = SIDES.map((side) => placeBefore(place, side));
+  return [...feeders, ...(place.round < finalRound ? placesAround(placeAfter(place), finalRound) : [place])];
+}
+
+/** Look-ups into a sheet, to be made once and used for many ties. */
+export function readSheet({ entrants, ties }: DrawSheet) {
+  const entrantsById = new Map(entrants.map((entrant) => [entrant.id, entrant]));
+  const tiesByPlace = new Map(ties.map((tie) => [placeKey(tie), tie]));
+  return {
+    finalRound: ties.at(-1)?.round ?? 0,
+    entrant: (id: string | null) => entrantsById.get(id ?? ''),
+    tieAt: (place: Place) => tiesByPlace.get(placeKey(place)),
+  };
+}
+
+export type SheetReader = ReturnType<typeof readSheet>;
+
+/** The ties of each round, opening round first. */
+export function roundsOf<Row extends Place>(ties: Row[]) {
+  const rounds: { round: number; ties: Row[] }[] = [];
+  for (const tie of ties) {
+    const last = rounds.at(-1);
+    if (last?.round === tie.round) last.ties.push(tie);
+    else rounds.push({ round: tie.round, ties: [tie] });
+  }
+  return rounds;
+}
+
+export const isDecided = (tie: Tie) => tie.isBye || tie.outcome !== null;
+
+/** The result was entered by an admin, and is not one that follows from others. */
+export const isEntered = (tie: Tie) => tie.outcome !== null && !tie.isAutomatic;
+
+export const isReady = (tie: Tie) => !isDecided(tie) && tie.sideAId !== null && tie.sideBId !== null;
+
+export const isIn = (tie: Tie, entrantId: string) => tie.sideAId === entrantId || tie.sideBId === entrantId;
+
+export const hasWithdrawn = (entrant: Entrant | undefined, round: number) =>
+  entrant?.withdrawnIn != null && entrant.withdrawnIn <= round;
+
+/** For rows whose fields are all plain values. */
+export const isSameRow = <Row extends object>(a: Row, b: Row) =>
+  (Object.keys(a) as (keyof Row)[]).every((key) => a[key] === b[key]);

@@ -1,0 +1,109 @@
+import { brokenRule, clubClock, conflict, counted, field, refuseIfStale, required } from '../common';
+import { NO_RESULT, carryForward, clearingOf } from './results';
+import type { Arrangement, Tie, TieEdit } from './schemas';
+import { type Alteration, type DrawSheet, isDecided, isEntered, isIn, isSameRow, readSheet } from './sheet';
+import { roundName, sayArrangement, sayPairing, sayResult, tieTitle } from './words';
+
+function scored(tie: Tie, edit: TieEdit) {
+  const scoreA = required(edit.scoreA, 'scoreA', 'Enter a score for both sides');
+  const scoreB = required(edit.scoreB, 'scoreB', 'Enter a score for both sides');
+  if (scoreA === scoreB) {
+    throw brokenRule('level', "A tie can't end level. Enter the score after the extra end.", 'scoreB');
+  }
+  return { scoreA, scoreB, winnerId: scoreA > scoreB ? tie.sideAId : tie.sideBId };
+}
+
+/** The result that an edit asks for, or nothing if it leaves the result alone. */
+function resultOf(tie: Tie, edit: TieEdit): Partial<Tie> | undefined {
+  const { scoreA, scoreB, winnerId } = edit;
+  const isRemoval = edit.outcome === null || (scoreA === null && scoreB === null);
+  const hasScore = scoreA != null || scoreB != null || (scoreA !== scoreB && !isRemoval);
+  const outcome = edit.outcome ?? (hasScore ? 'scored' : winnerId ? 'awarded' : undefined);
+  const note = edit.note === undefined ? undefined : edit.note || null;
+
+  if (!outcome) return isRemoval ? NO_RESULT : note !== undefined && isEntered(tie) ? { note } : undefined;
+  if (hasScore && outcome !== 'scored') throw brokenRule('invalid', `A tie that is ${outcome} has no score.`);
+  if (tie.sideAId === null || tie.sideBId === null) {
+    throw conflict('sides_unknown', "This tie can't have a result until both sides are known.");
+  }
+  if (tie.isAutomatic) throw conflict('withdrawn', 'A side has withdrawn from this tie. Reinstate them first.');
+  if (outcome === 'awarded' && !(winnerId && isIn(tie, winnerId))) {
+    throw brokenRule('invalid', 'Choose the side that goes through', 'winnerId');
+  }
+  return {
+    ...NO_RESULT,
+    outcome,
+    note: note === undefined && outcome === tie.outcome ? tie.note : (note ?? null),
+    ...(outcome === 'awarded' && { winnerId }),
+    ...(outcome === 'scored' && scored(tie, edit)),
+  };
+}
+
+function arranged(tie: Tie, { date = tie.date, time, venue = tie.venue }: Arrangement): Tie {
+  if (time && !date) throw brokenRule('invalid', 'Choose a date to go with the time', 'date');
+  if (date && !field.date.safeParse(date).success) throw brokenRule('invalid', 'Enter a real date', 'date');
+  return { ...tie, date, time: date && (time === undefined ? tie.time : time), venue: venue || null };
+}
+
+function arrangementOf({ scheduledAt, date, time, venue }: TieEdit, timeZone: string): Arrangement {
+  if (scheduledAt === undefined || date !== undefined) return { date, time, venue };
+  return { ...(scheduledAt ? clubClock(scheduledAt, timeZone) : { date: null }), venue };
+}
+
+interface Setting {
+  timeZone: string;
+  published: boolean;
+}
+
+/** Saves the Tie editor. `news` is what members are told, and is empty if nothing changes. */
+export function editTie(before: DrawSheet, tie: Tie, edit: TieEdit, { timeZone, published }: Setting) {
+  if (tie.isBye) throw conflict('bye', 'A bye is not played, so it has no result or date.');
+  const edited = { ...arranged(tie, arrangementOf(edit, timeZone)), ...resultOf(tie, edit) };
+  if (isEntered(edited) && !published) throw conflict('draft', 'Publish the draw before entering results.');
+
+  const { ties, cleared } = carryForward(before, edited);
+  const saved = ties.find(({ id }) => id === tie.id) ?? tie;
+  if (saved !== tie) refuseIfStale(edit.version, tie.version);
+
+  const sheet = readSheet(before);
+  const history: Alteration[] = [];
+  const news: string[] = [];
+  const tell = (fact: string, was: string | null, lead = '') => {
+    history.push({ summary: `${tieTitle(sheet, tie)}: ${fact}`, was });
+    news.push(lead + fact);
+  };
+  const pairing = sayPairing(sheet, tie);
+  const { date, time, venue, version, ...result } = saved;
+  if (!isSameRow(result, tie)) {
+    const was = sayResult(sheet, tie);
+    const now = sayResult(sheet, saved);
+    tell(now ?? `The result of ${pairing} was removed`, was, was && now ? 'Correction: ' : '');
+  }
+  if (!isSameRow({ date, time, venue }, tie)) {
+    tell(`${pairing}, ${sayArrangement(saved) ?? 'date to be agreed'}`, sayArrangement(tie));
+  }
+  history.push(...clearingOf(sheet, cleared, edit.confirmClear));
+  if (cleared.length > 0) news.push(`${counted(cleared.length, 'later result')} cleared`);
+  return { ties, history, news: news.join('. ') };
+}
+
+/** Gives every unplayed tie of a round the same date, time or venue, whether or not its sides are known. */
+export function arrangeRound(before: DrawSheet, round: number, arrangement: Arrangement) {
+  const moved = new Map<Tie, Tie>();
+  const unplayed = before.ties.filter((tie) => tie.round === round && !isDecided(tie));
+  if (unplayed.length === 0) throw conflict('no_ties', 'That round has no ties left to play.');
+  for (const tie of unplayed) {
+    const next = arranged(tie, arrangement);
+    if (!isSameRow(tie, next)) moved.set(tie, { ...next, version: tie.version + 1 });
+  }
+  const sayAll = (ties: Iterable<Tie>) => {
+    const [first, ...others] = new Set([...ties].map(sayArrangement));
+    return others.length > 0 ? 'various dates and venues' : (first ?? null);
+  };
+  const name = roundName(round, readSheet(before).finalRound);
+  const summary = `${name}: ${sayAll(moved.values()) ?? 'dates to be agreed'}`;
+  return {
+    ties: before.ties.map((tie) => moved.get(tie) ?? tie),
+    history: moved.size > 0 ? [{ summary, was: sayAll(moved.keys()) }] : [],
+  };
+}

@@ -1,0 +1,96 @@
+import { capitalised, sayDate, sayInstant, sayWhen } from '../common';
+import type { Competition, Tie } from './schemas';
+import { type SheetReader, type Side, hasWithdrawn, isDecided, placeBefore, readSheet } from './sheet';
+
+const LAST_STAGES = ['final', 'semi-final', 'quarter-final'];
+
+/** What one tie of a round is called: "preliminary round", "round 2", "semi-final". */
+export const stageName = (round: number, finalRound: number) =>
+  round === 0 ? 'preliminary round' : (LAST_STAGES[finalRound - round] ?? `round ${round}`);
+
+/** "Round 2", "Semi-finals", or both where round 1 is one of the last three. */
+export function roundName(round: number, finalRound: number) {
+  const stage = stageName(round, finalRound);
+  const name = stage.endsWith('-final') ? `${stage}s` : stage;
+  return round === 1 && LAST_STAGES.includes(stage) ? `Round 1 (${name})` : capitalised(name);
+}
+
+/** "Club Singles, semi-final" */
+export const stageTitle = (name: string, sheet: SheetReader, { round }: Tie) =>
+  `${name}, ${stageName(round, sheet.finalRound)}`;
+
+/** "Semi-final, tie 11" */
+export const tieTitle = (sheet: SheetReader, { round, number }: Tie) =>
+  capitalised(stageName(round, sheet.finalRound)) + (round === sheet.finalRound ? '' : `, tie ${number}`);
+
+/** The entrant's name, or what stands in for it. */
+export function sideName(sheet: SheetReader, tie: Tie, side: Side) {
+  const entrant = sheet.entrant(tie[`side${side}Id`]);
+  if (entrant) return entrant.label;
+  const feeder = sheet.tieAt(placeBefore(tie, side));
+  if (!feeder) return 'Bye';
+  return isDecided(feeder) ? `Nobody (tie ${feeder.number} scratched)` : `Winner of tie ${feeder.number}`;
+}
+
+export const sayPairing = (sheet: SheetReader, tie: Tie) =>
+  `${sideName(sheet, tie, 'A')} v ${sideName(sheet, tie, 'B')}`;
+
+/** The score with the winner's shots first. */
+export const sayScore = ({ scoreA, scoreB }: Tie) =>
+  scoreA === null || scoreB === null ? null : `${Math.max(scoreA, scoreB)}–${Math.min(scoreA, scoreB)}`;
+
+/** How a tie ended, where a score does not say it all: "Walkover", "Both scratched", or the admin's note. */
+export function sayManner({ outcome, note, isAutomatic }: Tie) {
+  if (outcome === 'awarded') return note ?? 'Walkover';
+  if (outcome !== 'scratched') return note;
+  return `${isAutomatic ? 'Scratched' : 'Both scratched'}${note ? `: ${note}` : ''}`;
+}
+
+/** "A Smith beat B Jones 21–18", or null while the tie is unplayed. */
+export function sayResult(sheet: SheetReader, tie: Tie) {
+  if (tie.outcome === null) return null;
+  const note = tie.note ? ` (${tie.note})` : '';
+  if (tie.outcome === 'scratched') {
+    const [a, b] = [sheet.entrant(tie.sideAId), sheet.entrant(tie.sideBId)];
+    return a && b ? `${a.label} and ${b.label} were both scratched${note}` : 'Nobody is left to play this tie';
+  }
+  const winner = sheet.entrant(tie.winnerId)?.label;
+  const loser = sheet.entrant(tie.winnerId === tie.sideAId ? tie.sideBId : tie.sideAId);
+  if (!loser) return `${winner} goes through unopposed`;
+  if (tie.outcome === 'scored') return `${winner} beat ${loser.label} ${sayScore(tie)}${note}`;
+  return hasWithdrawn(loser, tie.round)
+    ? `${winner} has a walkover, as ${loser.label} withdrew`
+    : `${winner} was awarded the tie against ${loser.label}${note || ' (walkover)'}`;
+}
+
+/** "Sat 8 May, 2.30pm, Rink 3", or null if nothing is arranged. */
+export const sayArrangement = ({ date, time, venue }: Pick<Tie, 'date' | 'time' | 'venue'>) =>
+  [date && sayWhen(date, time), venue].filter(Boolean).join(', ') || null;
+
+export const sayPlayBy = (date: string | null | undefined) => (date ? `Play by ${sayDate(date)}` : null);
+
+/** Who made the draw, when and how. */
+export function sayDraw({ draw, timeZone }: Competition) {
+  if (!draw) return 'Not drawn yet';
+  const how = draw.order === 'random' ? 'at random by' : 'by hand and entered by';
+  return `Drawn ${how} ${draw.drawnBy} on ${sayInstant(draw.drawnAt, timeZone)}`;
+}
+
+/** A round as a message, for members who have no app. */
+export function roundAsText(competition: Competition, round: number) {
+  const sheet = readSheet(competition);
+  const ties = competition.ties.filter((tie) => tie.round === round);
+  const games = ties.filter((tie) => !tie.isBye);
+  const byes = ties.filter((tie) => tie.isBye).map((tie) => sideName(sheet, tie, 'A'));
+  const sayTie = (tie: Tie) =>
+    sayResult(sheet, tie) ?? [sayPairing(sheet, tie), sayArrangement(tie)].filter(Boolean).join(' – ');
+  return [
+    [`${competition.name}: ${roundName(round, sheet.finalRound)}`, sayPlayBy(competition.playBy[round])],
+    games.map((tie) => `${tie.number}. ${sayTie(tie)}`),
+    [byes.length > 0 && `Byes: ${byes.join('; ')}`],
+    [games.some((tie) => !isDecided(tie)) && 'The first-named side is the challenger, and offers dates.'],
+  ]
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
