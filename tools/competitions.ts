@@ -41,7 +41,7 @@ export async function playTies(
   count = Infinity,
   score = (_played: number) => ({ scoreA: 21, scoreB: 18 }),
 ) {
-  for (let played = 0; ; ) {
+  for (let played = 0; ;) {
     const competition = await admin.get<Competition>(`/competitions/${id}`);
     const ready = competition.ties.filter(isReady);
     const due = ready.filter(({ round }) => round === ready[0]?.round).slice(0, count - played);

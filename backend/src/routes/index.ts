@@ -3,6 +3,8 @@ import { clubRoutes } from './clubs';
 import { eventRoutes } from './events';
 import { healthRoutes } from './health';
 import { itemRoutes } from './items';
+import { knockoutRoutes } from './knockout';
+import { knockoutFileRoutes } from './knockoutFiles';
 import { leagueFileRoutes } from './leagueFiles';
 import { leagueRoutes } from './leagues';
 import { noticeRoutes } from './notices';
@@ -14,6 +16,7 @@ export const ROUTES: Record<string, Routes[]> = {
   Health: [healthRoutes],
   Accounts: [authRoutes],
   Clubs: [clubRoutes],
+  Competitions: [knockoutRoutes, knockoutFileRoutes],
   Leagues: [leagueRoutes, leagueFileRoutes],
   Items: [itemRoutes],
   Notices: [noticeRoutes, noticeSettingsRoutes, unsubscribeRoutes, eventRoutes],

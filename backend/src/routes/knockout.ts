@@ -53,7 +53,9 @@ export const knockoutRoutes: Routes = async (api, { context }) => {
 
   api.put(
     '/competitions/:id',
-    { schema: { summary: 'Create, change or publish a competition', params, body: competitionEdit, response } },
+    {
+      schema: { summary: 'Create, change or publish a competition', params, body: competitionEdit, response },
+    },
     async ({ caller, params: { id }, body }, reply) => {
       await saveCompetition(context, caller, id, body);
       return reply.sendItem(competitionView, id);

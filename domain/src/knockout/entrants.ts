@@ -24,11 +24,18 @@ function admit(before: Knockout, entrant: Entrant, chance: Chance): Edited {
     const summary = `${entrant.label} is a late entry. ${tieTitle(sheet, tie)}: ${sayPairing(sheet, tie)}`;
     return { knockout: { ...before, entrants, ties }, history: [{ summary }] };
   }
-  throw conflict('no_bye', 'There is no place for a late entry, as no bye is left whose holder has yet to play.');
+  throw conflict(
+    'no_bye',
+    'There is no place for a late entry, as no bye is left whose holder has yet to play.',
+  );
 }
 
 /** Makes the entrants those listed. One without an id is recognised by name. */
-export function listEntrants(before: Knockout, listed: CompetitionEdit['entrants'] & {}, chance: Chance): Edited {
+export function listEntrants(
+  before: Knockout,
+  listed: CompetitionEdit['entrants'] & {},
+  chance: Chance,
+): Edited {
   refuseFaultyEntries(listed, 'entrants');
   const claimed = new Set(listed.flatMap(({ id }) => id ?? []));
   const known = readSheet(before);
@@ -40,7 +47,8 @@ export function listEntrants(before: Knockout, listed: CompetitionEdit['entrants
     withdrawnIn: known.entrant(id)?.withdrawnIn ?? null,
   }));
   const ids = new Set(entrants.map(({ id }) => id));
-  if (ids.size < entrants.length) throw brokenRule('invalid_entrants', 'Two entrants have one id.', 'entrants');
+  if (ids.size < entrants.length)
+    throw brokenRule('invalid_entrants', 'Two entrants have one id.', 'entrants');
 
   const added = entrants.filter(({ id }) => !known.entrant(id));
   const kept = entrants.filter(({ id }) => known.entrant(id));

@@ -18,8 +18,10 @@ export function entryFaults(list: ListedName[]): LineRemark[] {
     const first = firsts.get(key);
     const unfit = key ? field.shortText.safeParse(label).error?.issues[0]?.message : 'Enter a name';
     if (unfit) return { line, message: `Line ${line}: ${unfit}.` };
-    if (key === 'bye') return { line, message: `Line ${line}: “Bye” is not a name. The draw works out the byes.` };
-    if (first) return { line, message: `“${first.label}” is entered twice, on lines ${first.line} and ${line}.` };
+    if (key === 'bye')
+      return { line, message: `Line ${line}: “Bye” is not a name. The draw works out the byes.` };
+    if (first)
+      return { line, message: `“${first.label}” is entered twice, on lines ${first.line} and ${line}.` };
     firsts.set(key, { line, label });
     return [];
   });

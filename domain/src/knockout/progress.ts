@@ -69,7 +69,7 @@ export function gameOf(competition: Competition, sheet: SheetReader, tie: Tie): 
     id: tie.id,
     itemId: competition.id,
     title: sayPairing(sheet, tie),
-    detail: [stageTitle(competition.name, sheet, tie), tie.venue].filter(Boolean).join(' · '),
+    detail: [stageTitle(competition.name, sheet, tie), tie.venue].filter(Boolean).join(', '),
     date,
     time: tie.time,
     timeZone: competition.timeZone,

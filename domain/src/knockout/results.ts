@@ -35,7 +35,9 @@ function settled(tie: Tie, [a, b]: (Tie | undefined)[], sheet: SheetReader): Tie
   const [winnerId = null, opponent] = [open.sideAId, open.sideBId].filter(
     (id) => id !== null && !hasWithdrawn(sheet.entrant(id), tie.round),
   );
-  return opponent ? open : { ...open, isAutomatic: true, winnerId, outcome: winnerId ? 'awarded' : 'scratched' };
+  return opponent
+    ? open
+    : { ...open, isAutomatic: true, winnerId, outcome: winnerId ? 'awarded' : 'scratched' };
 }
 
 /** Puts an edited tie on the sheet and follows it to the final. Ties that do not change keep their identity. */

@@ -68,6 +68,6 @@ export const isIn = (tie: Tie, entrantId: string) => tie.sideAId === entrantId |
 export const hasWithdrawn = (entrant: Entrant | undefined, round: number) =>
   entrant?.withdrawnIn != null && entrant.withdrawnIn <= round;
 
-/** For rows whose fields are all plain values. */
-export const isSameRow = <Row extends object>(a: Row, b: Row) =>
+/** Whether `b` agrees with every field of `a`. The fields are all plain values. */
+export const isSameRow = <Row extends object>(a: Row, b: NoInfer<Row>) =>
   (Object.keys(a) as (keyof Row)[]).every((key) => a[key] === b[key]);

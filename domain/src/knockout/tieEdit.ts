@@ -26,7 +26,8 @@ function resultOf(tie: Tie, edit: TieEdit): Partial<Tie> | undefined {
   if (tie.sideAId === null || tie.sideBId === null) {
     throw conflict('sides_unknown', "This tie can't have a result until both sides are known.");
   }
-  if (tie.isAutomatic) throw conflict('withdrawn', 'A side has withdrawn from this tie. Reinstate them first.');
+  if (tie.isAutomatic)
+    throw conflict('withdrawn', 'A side has withdrawn from this tie. Reinstate them first.');
   if (outcome === 'awarded' && !(winnerId && isIn(tie, winnerId))) {
     throw brokenRule('invalid', 'Choose the side that goes through', 'winnerId');
   }

@@ -52,7 +52,9 @@ export function sayResult(sheet: SheetReader, tie: Tie) {
   const note = tie.note ? ` (${tie.note})` : '';
   if (tie.outcome === 'scratched') {
     const [a, b] = [sheet.entrant(tie.sideAId), sheet.entrant(tie.sideBId)];
-    return a && b ? `${a.label} and ${b.label} were both scratched${note}` : 'Nobody is left to play this tie';
+    return a && b
+      ? `${a.label} and ${b.label} were both scratched${note}`
+      : 'Nobody is left to play this tie';
   }
   const winner = sheet.entrant(tie.winnerId)?.label;
   const loser = sheet.entrant(tie.winnerId === tie.sideAId ? tie.sideBId : tie.sideAId);

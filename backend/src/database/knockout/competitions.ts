@@ -53,4 +53,5 @@ export async function saveKnockout(db: Db, before: Knockout, after: Knockout) {
 }
 
 export const findDisplayName = async (db: Db, userId: string) =>
-  (await db.selectFrom('users').select('displayName').where('id', '=', userId).executeTakeFirst())?.displayName;
+  (await db.selectFrom('users').select('displayName').where('id', '=', userId).executeTakeFirst())
+    ?.displayName;

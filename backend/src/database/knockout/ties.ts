@@ -62,7 +62,9 @@ export const saveTies = (db: Db, ties: Tie[]) =>
       .onConflict((clash) =>
         clash
           .column('id')
-          .doUpdateSet(({ ref }) => Object.fromEntries(CHANGEABLE.map((key) => [key, ref(`excluded.${key}`)]))),
+          .doUpdateSet(({ ref }) =>
+            Object.fromEntries(CHANGEABLE.map((key) => [key, ref(`excluded.${key}`)])),
+          ),
       )
       .execute(),
   );

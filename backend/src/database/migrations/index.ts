@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import * as core from './001-core';
+import * as knockout from './002-knockout';
 import * as league from './003-league';
 import * as notices from './004-notices';
 import * as accounts from './007-accounts';
@@ -7,6 +8,7 @@ import * as accounts from './007-accounts';
 /** In order. A released migration is never edited: add another. */
 export const migrations: Record<string, Migration> = {
   '001-core': core,
+  '002-knockout': knockout,
   '003-league': league,
   '004-notices': notices,
   '007-accounts': accounts,

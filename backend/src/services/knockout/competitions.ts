@@ -18,7 +18,7 @@ import type { Caller, Context } from '../../context';
 import { loadKnockout, saveKnockout } from '../../database/knockout/competitions';
 import { writeItem } from '../items/writeItem';
 
-export const chance: Chance = { randomInt, newId: randomUUID };
+const chance: Chance = { randomInt, newId: randomUUID };
 
 /** Loads the whole competition, applies a rule and writes what it changed. Only `edit.clubId` can create one. */
 const revise = (
@@ -57,8 +57,13 @@ export const drawCompetition = (context: Context, caller: Caller, id: string, re
     makeDraw(before, request, { drawnById: caller.id, drawnAt }, chance),
   );
 
-export const saveEntrant = (context: Context, caller: Caller, id: string, entrantId: string, edit: EntrantEdit) =>
-  revise(context, caller, id, edit, (before) => editEntrant(before, entrantId, edit, chance));
+export const saveEntrant = (
+  context: Context,
+  caller: Caller,
+  id: string,
+  entrantId: string,
+  edit: EntrantEdit,
+) => revise(context, caller, id, edit, (before) => editEntrant(before, entrantId, edit, chance));
 
 export const saveRound = (context: Context, caller: Caller, id: string, round: number, edit: Arrangement) =>
   revise(context, caller, id, {}, (before) => {

@@ -33,7 +33,11 @@ export async function saveTie(context: Context, caller: Caller, id: string, edit
       answer: shown,
       history,
       patch: { rows: { ties: shown }, fields: { status: statusOf(published, ties.at(-1)?.outcome != null) } },
-      notice: { title: stageTitle(item.name, readSheet(before), tie), body: news, link: tieLink(item.id, id) },
+      notice: {
+        title: stageTitle(item.name, readSheet(before), tie),
+        body: news,
+        link: tieLink(item.id, id),
+      },
     };
   });
   return { ties: answer, change };
