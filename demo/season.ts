@@ -1,7 +1,8 @@
 import type { Club } from '@bowls/domain/clubs';
 import { type Setting, newMember } from '../tools/client';
+import { enterCompetitions } from './knockout';
 
-const PARTS: ((setting: Setting) => Promise<unknown>)[] = [];
+const PARTS: ((setting: Setting) => Promise<unknown>)[] = [enterCompetitions];
 
 /** A made-up club with a season under way, entered through the API as its secretary would. */
 export async function enterDemoSeason(url: string): Promise<Setting> {
