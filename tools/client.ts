@@ -69,3 +69,15 @@ export async function newClub(url: string, details: Partial<Club> = {}) {
 }
 
 export type Setting = Awaited<ReturnType<typeof newClub>>;
+
+/** Has the club's admin invite a member, who accepts. */
+export async function makeAdmin({ admin, club }: Omit<Setting, 'bowler'>, member: Member) {
+  await member.post('/invitations/accept', await admin.post(`/clubs/${club.id}/invitations`));
+  return member;
+}
+
+/** Has a club ask to join an association, whose admin accepts. */
+export async function affiliate(ours: Omit<Setting, 'bowler'>, association: Omit<Setting, 'bowler'>) {
+  await ours.admin.put(`/clubs/${ours.club.id}/associations/${association.club.id}`);
+  await association.admin.put(`/associations/${association.club.id}/clubs/${ours.club.id}`);
+}

@@ -2,7 +2,9 @@
 import { existsSync } from 'node:fs';
 import { program } from 'commander';
 import { description, name, version } from '../../package.json';
+import { appointAdmin } from './commands/appointAdmin';
 import { backup, restore } from './commands/backup';
+import { resetPassword } from './commands/resetPassword';
 import { serve } from './commands/serve';
 
 if (existsSync('.env')) process.loadEnvFile();
@@ -27,5 +29,13 @@ program
   .argument('<file>', 'a backup of either database')
   .option('--replace', 'replace the data that is there, keeping a copy of it')
   .action(restore);
+program
+  .command('reset-password <email>')
+  .description('print a code with which a member chooses a new password')
+  .action(resetPassword);
+program
+  .command('appoint-admin <club> <email>')
+  .description('make a member an admin of the club with that name or id')
+  .action(appointAdmin);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { providerSettings } from './services/accounts/providerSettings';
 
 const wholeNumber = (min: number, max: number) => {
   const message = `Use a whole number from ${min} to ${max}`;
@@ -36,6 +37,7 @@ const settings = z.object({
     .optional(),
   MAIL_FROM: z.email('Use an address such as bowls@example.org').optional(),
   PUBLIC_URL: origin.optional(),
+  SIGN_IN_PROVIDERS: providerSettings.default([]),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });

@@ -18,7 +18,7 @@ interface Addressee {
 
 const CODE_MINUTES = 30;
 const TRIES = 5;
-const SENDING = { what: 'codes asked for', most: 5, minutes: 12 * 60 };
+export const SENDING = { what: 'codes asked for', most: 5, minutes: 12 * 60 };
 
 // With the address in it, a code proves only the address that it was sent to.
 const codeHashOf = ({ email }: Addressee, code: string) => hashOf(`${email} ${code}`);

@@ -1,6 +1,6 @@
 import { forbidden, missing } from '@bowls/domain/common';
 import type { Caller } from '../context';
-import { findStanding } from '../database/clubs/clubs';
+import { clubsRunBy, findStanding } from '../database/clubs/clubs';
 import type { Db } from '../database/tables';
 
 /** Any signed-in member may look at a club. */
@@ -18,4 +18,10 @@ export async function requireAdmin(db: Db, caller: Caller, clubId: string) {
   const club = await standingIn(db, caller, clubId);
   if (!club.isAdmin) throw forbidden();
   return club;
+}
+
+/** Nobody else can tell that a deleted club was ever there. */
+export async function requireAdminEvenIfDeleted(db: Db, caller: Caller, clubId: string) {
+  const deleted = await clubsRunBy(db, caller.id, { deleted: true });
+  if (!deleted.some(({ id }) => id === clubId)) await requireAdmin(db, caller, clubId);
 }

@@ -1,33 +1,70 @@
-import { credentials, registration, signedIn, user } from '@bowls/domain/accounts';
+import {
+  authOptions,
+  credentials,
+  passwordReset,
+  registration,
+  resetRequest,
+  signedIn,
+} from '@bowls/domain/accounts';
+import { networkOf } from '../http/network';
+import { canMail } from '../mail/sendMail';
 import { register, signInWithPassword } from '../services/accounts/passwords';
-import { profileOf } from '../services/accounts/profile';
+import { emailResetCode, resetPassword } from '../services/accounts/recovery';
 import { signOut } from '../services/accounts/sessions';
 import type { Routes } from './types';
 
 export const authRoutes: Routes = async (api, { context }) => {
+  const config = { public: true };
+  const response = { 200: signedIn };
+
+  api.get(
+    '/auth/options',
+    {
+      config,
+      schema: { summary: 'Which providers are set up, and whether email is', response: { 200: authOptions } },
+    },
+    async () => ({
+      providers: context.config.SIGN_IN_PROVIDERS.map(({ id, name, bundleId }) => ({
+        id,
+        name,
+        appleSheet: Boolean(bundleId),
+      })),
+      mail: canMail(context.config),
+    }),
+  );
+
   api.post(
     '/auth/register',
-    {
-      config: { public: true },
-      schema: { summary: 'Create an account', body: registration, response: { 200: signedIn } },
-    },
-    ({ body }) => register(context, body),
+    { config, schema: { summary: 'Create an account', body: registration, response } },
+    (request) => register(context, networkOf(request), request.body),
   );
 
   api.post(
     '/auth/email',
+    { config, schema: { summary: 'Sign in', body: credentials, response } },
+    (request) => signInWithPassword(context, networkOf(request), request.body),
+  );
+
+  api.post(
+    '/auth/reset-code',
+    { config, schema: { summary: 'Email a reset code, if the address has an account', body: resetRequest } },
+    (request) => emailResetCode(context, networkOf(request), request.body.email),
+  );
+
+  api.post(
+    '/auth/reset',
     {
-      config: { public: true },
-      schema: { summary: 'Sign in', body: credentials, response: { 200: signedIn } },
+      config,
+      schema: {
+        summary: 'Choose a password with a code, ending other sign-ins',
+        body: passwordReset,
+        response,
+      },
     },
-    ({ body }) => signInWithPassword(context, body),
+    (request) => resetPassword(context, networkOf(request), request.body),
   );
 
   api.post('/auth/sign-out', { schema: { summary: 'End this sign-in and its streams' } }, ({ caller }) =>
     signOut(context, caller),
-  );
-
-  api.get('/me', { schema: { summary: 'The signed-in member', response: { 200: user } } }, ({ caller }) =>
-    profileOf(context, caller.id),
   );
 };

@@ -1,7 +1,15 @@
-import { club, clubSearch, newClub } from '@bowls/domain/clubs';
+import { club, clubDetails, clubSearch, newClub, timeZoneChoice } from '@bowls/domain/clubs';
 import { field, searchKey } from '@bowls/domain/common';
-import { searchClubs } from '../database/clubs/clubs';
-import { clubsOf, createClub, getClub, setFollowing } from '../services/clubs/clubs';
+import { clubsRunBy, searchClubs } from '../database/clubs/clubs';
+import {
+  clubsOf,
+  createClub,
+  editClub,
+  getClub,
+  setClubDeleted,
+  setFollowing,
+} from '../services/clubs/clubs';
+import { listTimeZones } from '../services/clubs/timeZones';
 import type { Routes } from './types';
 
 export const clubRoutes: Routes = async (api, { context }) => {
@@ -11,7 +19,7 @@ export const clubRoutes: Routes = async (api, { context }) => {
   api.get(
     '/clubs',
     { schema: { summary: 'Find clubs by part of a name', querystring: clubSearch, response: clubs } },
-    async ({ query }) => ({ items: await searchClubs(context.db, searchKey(query.q)) }),
+    async ({ query }) => ({ items: await searchClubs(context.db, searchKey(query.q), query.type) }),
   );
 
   api.post(
@@ -22,6 +30,41 @@ export const clubRoutes: Routes = async (api, { context }) => {
 
   api.get('/clubs/:id', { schema: { summary: 'A club', params, response: { 200: club } } }, (request) =>
     getClub(context, request.params.id),
+  );
+
+  api.put(
+    '/clubs/:id',
+    {
+      schema: {
+        summary: "Change a club's details",
+        params,
+        body: clubDetails.partial(),
+        response: { 200: club },
+      },
+    },
+    (request) => editClub(context, request.caller, request.params.id, request.body),
+  );
+
+  api.delete('/clubs/:id', { schema: { summary: 'Delete a club', params } }, (request) =>
+    setClubDeleted(context, request.caller, request.params.id, true),
+  );
+
+  api.post('/clubs/:id/restore', { schema: { summary: 'Restore a deleted club', params } }, (request) =>
+    setClubDeleted(context, request.caller, request.params.id, false),
+  );
+
+  api.get(
+    '/me/deleted-clubs',
+    { schema: { summary: 'Deleted clubs that the member can restore', response: clubs } },
+    async ({ caller }) => ({ items: await clubsRunBy(context.db, caller.id, { deleted: true }) }),
+  );
+
+  api.get(
+    '/time-zones',
+    {
+      schema: { summary: 'Time zones that a club can keep', response: { 200: field.listOf(timeZoneChoice) } },
+    },
+    async () => listTimeZones(),
   );
 
   api.get(

@@ -1,3 +1,5 @@
+import { adminRoutes } from './admins';
+import { associationRoutes } from './associations';
 import { authRoutes } from './auth';
 import { clubRoutes } from './clubs';
 import { eventRoutes } from './events';
@@ -7,15 +9,17 @@ import { knockoutRoutes } from './knockout';
 import { knockoutFileRoutes } from './knockoutFiles';
 import { leagueFileRoutes } from './leagueFiles';
 import { leagueRoutes } from './leagues';
+import { meRoutes } from './me';
 import { noticeRoutes } from './notices';
 import { noticeSettingsRoutes, unsubscribeRoutes } from './noticeSettings';
+import { socialRoutes } from './social';
 import type { Routes } from './types';
 
 /** By the heading under which the OpenAPI file lists them. */
 export const ROUTES: Record<string, Routes[]> = {
   Health: [healthRoutes],
-  Accounts: [authRoutes],
-  Clubs: [clubRoutes],
+  Accounts: [authRoutes, socialRoutes, meRoutes],
+  Clubs: [clubRoutes, adminRoutes, associationRoutes],
   Competitions: [knockoutRoutes, knockoutFileRoutes],
   Leagues: [leagueRoutes, leagueFileRoutes],
   Items: [itemRoutes],

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS, field } from '../common';
 
-const email = z
+export const emailAddress = z
   .string('Enter your email address')
   .trim()
   .toLowerCase()
@@ -13,26 +13,47 @@ const newPassword = z
   .min(LIMITS.passwordMin, `Use at least ${LIMITS.passwordMin} characters`)
   .max(LIMITS.passwordMax, `Use at most ${LIMITS.passwordMax} characters`);
 
-export const registration = z.object({
-  displayName: field.name('Enter your name'),
-  email,
+/** A code as people type it: case, spaces and dashes do not matter. */
+export const typedCode = field
+  .text(40)
+  .toUpperCase()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .min(1, 'Enter the code');
+
+const password = z
+  .string('Enter your password')
+  .max(LIMITS.passwordMax, `A password has at most ${LIMITS.passwordMax} characters`);
+
+export const profile = z.object({ displayName: field.name('Enter your name') });
+
+export const registration = profile.extend({
+  email: emailAddress,
   password: newPassword,
 });
 export type Registration = z.infer<typeof registration>;
 
 export const credentials = z.object({
-  email,
-  password: z
-    .string('Enter your password')
-    .min(1, 'Enter your password')
-    .max(LIMITS.passwordMax, `A password has at most ${LIMITS.passwordMax} characters`),
+  email: emailAddress,
+  password: password.min(1, 'Enter your password'),
 });
 export type Credentials = z.infer<typeof credentials>;
+
+/** Someone who has only ever signed in through a provider has no password to give. */
+export const ownerProof = z.object({ currentPassword: password.default('') });
+
+export const passwordChange = ownerProof.extend({ password: newPassword });
+export type PasswordChange = z.infer<typeof passwordChange>;
+
+export const resetRequest = z.object({ email: emailAddress });
+
+export const passwordReset = resetRequest.extend({ code: typedCode, password: newPassword });
+export type PasswordReset = z.infer<typeof passwordReset>;
 
 export const user = z.object({
   id: field.id,
   displayName: z.string(),
   email: z.string(),
+  hasPassword: z.boolean(),
   followedClubIds: z.array(field.id),
   pushOptIn: z.boolean(),
 });

@@ -1,13 +1,19 @@
 import * as z from 'zod';
+import { typedCode } from '../accounts';
 import { field } from '../common';
 
 const clubType = z.enum(['club', 'association'], 'Choose club or association');
 
-export const newClub = z.object({
+export const clubDetails = z.object({
   name: field.name("Enter the club's name"),
+  town: field.shortText,
+  timeZone: field.timeZone,
+});
+export type ClubDetails = z.infer<typeof clubDetails>;
+
+export const newClub = clubDetails.extend({
   type: clubType.default('club'),
   town: field.shortText.default(''),
-  timeZone: field.timeZone,
 });
 export type NewClub = z.infer<typeof newClub>;
 
@@ -22,4 +28,29 @@ export const club = z.object({
 });
 export type Club = z.infer<typeof club>;
 
-export const clubSearch = z.object({ q: field.shortText.default('') });
+export const clubSearch = z.object({ q: field.shortText.default(''), type: clubType.optional() });
+
+export const admin = z.object({ id: field.id, displayName: z.string() });
+export type Admin = z.infer<typeof admin>;
+
+export const INVITATION_DAYS = 7;
+
+export const invitation = z.object({ id: field.id, invitedBy: z.string(), expiresAt: z.string() });
+export type Invitation = z.infer<typeof invitation>;
+
+export const newInvitation = invitation.extend({
+  code: z.string().describe('Shown this once: only its hash is kept'),
+});
+export type NewInvitation = z.infer<typeof newInvitation>;
+
+export const invitationCode = z.object({ code: typedCode });
+
+/** To a club, its association; to an association, one of its clubs. */
+export const affiliate = club.extend({ status: z.enum(['asked', 'joined']) });
+export type Affiliate = z.infer<typeof affiliate>;
+
+export const timeZoneChoice = z.object({
+  id: z.string(),
+  clock: z.string().describe('Such as "New Zealand Time"'),
+});
+export type TimeZoneChoice = z.infer<typeof timeZoneChoice>;

@@ -16,3 +16,6 @@ export const touchSession = (db: Db, tokenHash: string, lastUsedAt: string) =>
 
 export const deleteSession = (db: Db, tokenHash: string) =>
   db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+
+export const deleteSessionsOf = (db: Db, userId: string, exceptTokenHash = '') =>
+  db.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', '!=', exceptTokenHash).execute();

@@ -1,46 +1,78 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import type { Credentials, Registration } from '@bowls/domain/accounts';
-import { Refusal, conflict } from '@bowls/domain/common';
-import type { Context } from '../../context';
-import { findUserByEmail, insertUser } from '../../database/accounts/users';
+import type { Credentials, PasswordChange, Registration } from '@bowls/domain/accounts';
+import { Refusal, brokenRule, conflict } from '@bowls/domain/common';
+import type { Caller, Context } from '../../context';
+import { deleteSessionsOf } from '../../database/accounts/sessions';
+import { findUserByEmail, getUser, insertUser, lockUser, updateUser } from '../../database/accounts/users';
+import { limitAttempts } from '../attempts';
+import { type Write, transact } from '../transact';
+import { limitGuesses } from './guesses';
 import { startSession } from './sessions';
 
-// The library's defaults are argon2id with OWASP's costs. Keyboards differ in how they compose accents.
-const hashPassword = (password: string) => hash(password.normalize('NFKC'));
+const NEW_ACCOUNTS = { what: 'new accounts from this network', most: 300, minutes: 60 };
 
-export async function register(context: Context, { email, password, displayName }: Registration) {
-  const id = randomUUID();
-  const passwordHash = await hashPassword(password);
-  const createdAt = context.now().toISOString();
-  if (
-    !(await insertUser(context.db, {
-      id,
-      email,
-      emailConfirmed: 0,
-      displayName,
-      passwordHash,
-      pushOptIn: 1,
-      createdAt,
-    }))
-  ) {
+// The library's defaults are argon2id with OWASP's costs. Keyboards differ in how they compose accents.
+export const hashPassword = (password: string) => hash(password.normalize('NFKC'));
+const isRight = (passwordHash: string, password: string) => verify(passwordHash, password.normalize('NFKC'));
+
+const mismatch = () =>
+  new Refusal('signedOut', 'wrong_credentials', 'That email address and password do not match. Check both.');
+
+export async function register(context: Context, network: string, { password, ...details }: Registration) {
+  await limitAttempts(context, NEW_ACCOUNTS, network);
+  const user = { ...details, id: randomUUID(), passwordHash: await hashPassword(password) };
+  return transact(context, async (write) => {
+    if (await insertUser(write.db, { ...user, emailConfirmed: 0, createdAt: write.now }))
+      return startSession(write, user.id);
     const message = 'That email address already has an account. Sign in instead.';
     throw conflict('email_taken', message, { fields: { email: message } });
-  }
-  return startSession(context, id);
+  });
 }
 
-export async function signInWithPassword(context: Context, { email, password }: Credentials) {
-  const user = await findUserByEmail(context.db, email);
-  if (!user?.passwordHash) {
+export const signInWithPassword = (context: Context, network: string, { email, password }: Credentials) =>
+  limitGuesses(context, 'wrong passwords', { account: email, network }, async () => {
+    const user = await findUserByEmail(context.db, email);
     // An unknown address takes as long to refuse as a wrong password.
-    await hashPassword(password);
-  } else if (await verify(user.passwordHash, password.normalize('NFKC'))) {
-    return startSession(context, user.id);
-  }
-  throw new Refusal(
-    'signedOut',
-    'wrong_credentials',
-    'That email address and password do not match. Check both.',
-  );
+    if (!user?.passwordHash) await hashPassword(password);
+    if (!user?.passwordHash || !(await isRight(user.passwordHash, password))) throw mismatch();
+    return transact(context, async (write) => {
+      // A reset made while the old password was being checked must end this sign-in too.
+      if ((await lockUser(write.db, user.id))?.passwordHash !== user.passwordHash) throw mismatch();
+      return startSession(write, user.id);
+    });
+  });
+
+/** So that a phone left on the bar is not enough to take over an account, or to delete it. */
+export async function requireOwner(context: Context, caller: Caller, network: string, password: string) {
+  const { email, passwordHash } = await getUser(context.db, caller.id);
+  if (!passwordHash) return;
+  await limitGuesses(context, 'wrong passwords', { account: email, network }, async () => {
+    if (await isRight(passwordHash, password)) return;
+    const message = password ? 'That is not your current password' : 'Enter your current password';
+    throw brokenRule('wrong_password', message, 'currentPassword');
+  });
+}
+
+/** Ends every sign-in but the one whose token is named. */
+export async function setPassword(
+  write: Write,
+  userId: string,
+  passwordHash: string,
+  keptTokenHash?: string,
+) {
+  await updateUser(write.db, userId, { passwordHash });
+  await deleteSessionsOf(write.db, userId, keptTokenHash);
+  write.signal({ type: 'account', userId });
+}
+
+export async function changePassword(
+  context: Context,
+  caller: Caller,
+  network: string,
+  change: PasswordChange,
+) {
+  await requireOwner(context, caller, network, change.currentPassword);
+  const passwordHash = await hashPassword(change.password);
+  await transact(context, (write) => setPassword(write, caller.id, passwordHash, caller.tokenHash));
 }

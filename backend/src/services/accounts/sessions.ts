@@ -1,25 +1,18 @@
-import { hash, randomBytes } from 'node:crypto';
 import type { SignedIn } from '@bowls/domain/accounts';
 import { Refusal } from '@bowls/domain/common';
 import type { Caller, Context } from '../../context';
 import { deleteSession, findSession, insertSession, touchSession } from '../../database/accounts/sessions';
-import { transact } from '../transact';
+import { type Write, transact } from '../transact';
 import { profileOf } from './profile';
+import { hashOf, newSecret } from './secrets';
 
 const DAY_MS = 86_400_000;
 const IDLE_LIMIT_MS = 180 * DAY_MS;
 
-// A token is 256 random bits, so a quick hash is enough to make a stolen table useless.
-const hashOf = (token: string) => hash('sha256', token, 'base64url');
-
-export async function startSession(context: Context, userId: string): Promise<SignedIn> {
-  const token = randomBytes(32).toString('base64url');
-  await insertSession(context.db, {
-    tokenHash: hashOf(token),
-    userId,
-    lastUsedAt: context.now().toISOString(),
-  });
-  return { token, user: await profileOf(context, userId) };
+export async function startSession(write: Write, userId: string): Promise<SignedIn> {
+  const token = newSecret();
+  await insertSession(write.db, { tokenHash: hashOf(token), userId, lastUsedAt: write.now });
+  return { token, user: await profileOf(write, userId) };
 }
 
 export async function identify(context: Context, token: string): Promise<Caller> {
