@@ -2,12 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { registration } from '@bowls/domain/accounts';
-import { LIMITS } from '@bowls/domain/common';
 import { useSubmit } from '@/hooks/useSubmit';
 import { register } from '@/services/accounts';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { EMAIL_INPUT, PasswordField, TextField } from '../forms/fields';
+import { EMAIL_INPUT, TextField } from '../forms/fields';
+import { SubmitBar } from '../forms/SubmitBar';
+import { NewPasswordField } from './NewPasswordField';
+import { ProviderButtons } from './ProviderButtons';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export function RegisterPage() {
@@ -16,7 +17,7 @@ export function RegisterPage() {
     resolver: zodResolver(registration),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const { submit, busy, problem } = useSubmit(form, register);
+  const registering = useSubmit(form, register);
   return (
     <WelcomeFrame
       title="Create an account"
@@ -30,16 +31,9 @@ export function RegisterPage() {
         autoCapitalize="words"
       />
       <TextField control={form.control} name="email" label="Email address" {...EMAIL_INPUT} />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        hint={`At least ${LIMITS.passwordMin} characters. A few words together work well.`}
-        autoComplete="new-password"
-        onSubmitEditing={submit}
-      />
-      <Banner message={problem} />
-      <Button label="Create account" onPress={submit} busy={busy} />
+      <NewPasswordField control={form.control} label="Password" onSubmit={registering.submit} />
+      <SubmitBar label="Create account" {...registering} />
+      <ProviderButtons />
       <Button
         kind="link"
         label="I already have an account"

@@ -3,6 +3,7 @@ import { useChosenClub, useIsAdmin } from '@/hooks/useClubs';
 import { useMe } from '@/hooks/useMe';
 import { signOut } from '@/services/accounts';
 import { chooseAppearance, useAppearance } from '@/store/appearance';
+import { ClubSettings } from '../clubs/ClubSettings';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -24,22 +25,30 @@ export function SettingsPage() {
     <Screen title="Settings" subtitle={me?.displayName} parent="/">
       <Card flush>
         <ListRow
+          icon="person"
+          title="Your account"
+          detail="Name and password"
+          onPress={() => router.push('/settings/account')}
+        />
+        <ListRow
           icon="groups"
           title="Clubs"
           detail="Find, follow or create a club"
           onPress={() => router.push('/clubs')}
         />
-        {isAdmin && (
-          <ListRow
-            icon="restore-from-trash"
-            title="Deleted items"
-            detail={club?.name}
-            onPress={() => router.push('/settings/deleted')}
-          />
-        )}
       </Card>
+      {club && isAdmin && <ClubSettings club={club} />}
       <Card>
         <Choice label="Appearance" options={APPEARANCES} value={appearance} onChange={chooseAppearance} />
+      </Card>
+      <Card flush>
+        <ListRow
+          icon="key"
+          title="Become an admin"
+          detail="Enter an invitation code"
+          onPress={() => router.push('/invitation')}
+        />
+        <ListRow icon="help-outline" title="Help" onPress={() => router.push('/settings/help')} />
       </Card>
       <Button kind="plain" icon="logout" label="Sign out" onPress={signOut} />
     </Screen>

@@ -4,15 +4,16 @@ import { useForm } from 'react-hook-form';
 import { credentials } from '@bowls/domain/accounts';
 import { useSubmit } from '@/hooks/useSubmit';
 import { signIn } from '@/services/accounts';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { EMAIL_INPUT, PasswordField, TextField } from '../forms/fields';
+import { SubmitBar } from '../forms/SubmitBar';
+import { ProviderButtons } from './ProviderButtons';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export function SignInPage() {
   const params = useLocalSearchParams<{ next?: string }>();
   const form = useForm({ resolver: zodResolver(credentials), defaultValues: { email: '', password: '' } });
-  const { submit, busy, problem } = useSubmit(form, signIn);
+  const signingIn = useSubmit(form, signIn);
   return (
     <WelcomeFrame title="Sign in" intro="Welcome back to the green.">
       <TextField
@@ -27,10 +28,15 @@ export function SignInPage() {
         name="password"
         label="Password"
         autoComplete="current-password"
-        onSubmitEditing={submit}
+        onSubmitEditing={signingIn.submit}
       />
-      <Banner message={problem} />
-      <Button label="Sign in" onPress={submit} busy={busy} />
+      <SubmitBar label="Sign in" {...signingIn} />
+      <Button
+        kind="link"
+        label="Forgotten your password?"
+        onPress={() => router.replace({ pathname: '/reset-password', params })}
+      />
+      <ProviderButtons />
       <Button
         kind="tinted"
         label="Create an account"

@@ -19,21 +19,23 @@ const PROMISES = [
   { icon: 'edit-note', words: 'Scorecards that work with no signal' },
 ] as const;
 
-/** The page around signing in and registering. Once signed in, it leads on to the `next` in its address. */
+/** The page around signing in and registering. Once signed in, it leads on to `next`, by default the one in its address. */
 export function WelcomeFrame({
   title,
   intro,
   children,
+  next,
 }: {
   title: string;
   intro: string;
   children: ReactNode;
+  next?: string;
 }) {
   const styles = useStyles();
   const wide = useIsWide();
-  const { next } = useLocalSearchParams<{ next?: string }>();
+  const params = useLocalSearchParams<{ next?: string }>();
   usePageTitle(title);
-  if (useUserId()) return <Redirect href={appPath(next)} />;
+  if (useUserId()) return <Redirect href={appPath(next ?? params.next)} />;
 
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.page}>

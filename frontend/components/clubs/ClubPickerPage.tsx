@@ -1,9 +1,8 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { Club } from '@bowls/domain/clubs';
-import { LIMITS, type List } from '@bowls/domain/common';
-import { useAction } from '@/hooks/useAction';
+import { LIMITS } from '@bowls/domain/common';
 import { chooseClub, useMyClubs } from '@/hooks/useClubs';
 import { useMe } from '@/hooks/useMe';
 import { api } from '@/services/api';
@@ -15,18 +14,15 @@ import { Loaded } from '../common/Loaded';
 import { TextBox } from '../forms/TextBox';
 import { BandButton } from '../shell/BandButton';
 import { Screen } from '../shell/Screen';
+import { DeletedClubs } from './DeletedClubs';
 import { describeClub } from './describeClub';
+import { clubSearch } from './queries';
+import { RowButton } from './RowButton';
 
 export function ClubPickerPage() {
   const [typed, setTyped] = useState('');
-  const q = typed.trim();
   const mine = useMyClubs().data?.items ?? [];
-  const found = useQuery({
-    queryKey: ['clubSearch', q],
-    queryFn: () => api.get<List<Club>>('/clubs', { q }),
-    placeholderData: keepPreviousData,
-    meta: { keep: false },
-  });
+  const found = useQuery(clubSearch(typed));
   const hasClub = mine.length > 0;
 
   return (
@@ -47,12 +43,13 @@ export function ClubPickerPage() {
         maxLength={LIMITS.name}
         autoCorrect={false}
       />
+      {typed === '' && <DeletedClubs />}
       <Loaded query={found}>
         {({ items }) => {
-          // With no search, followed clubs are listed even if they fall beyond the first page of all clubs.
-          const clubs = q
+          // With no search, the member's own clubs come first.
+          const clubs = typed.trim()
             ? items
-            : [...mine.filter(({ id }) => !items.some((club) => club.id === id)), ...items];
+            : [...mine, ...items.filter(({ id }) => !mine.some((club) => club.id === id))];
           return clubs.length === 0 ? (
             <EmptyState
               icon="search-off"
@@ -78,22 +75,18 @@ export function ClubPickerPage() {
   );
 }
 
-function FollowButton({ club }: { club: Club }) {
-  const client = useQueryClient();
-  const following = useMe().data?.followedClubIds.includes(club.id);
-  const toggle = useAction(async () => {
-    await api[following ? 'delete' : 'put'](`/clubs/${club.id}/follow`);
-    if (!following) chooseClub(club.id);
-    await client.invalidateQueries({ queryKey: ['me'] });
-  });
-  const label = following ? 'Unfollow' : 'Follow';
+function FollowButton({ club: { id, name } }: { club: Club }) {
+  const following = useMe().data?.followedClubIds.includes(id);
+  async function toggle() {
+    await api[following ? 'delete' : 'put'](`/clubs/${id}/follow`);
+    if (!following) chooseClub(id);
+  }
   return (
-    <Button
+    <RowButton
       kind={following ? 'plain' : 'main'}
-      label={label}
-      aria-label={`${label} ${club.name}`}
-      onPress={toggle.run}
-      busy={toggle.busy}
+      label={following ? 'Unfollow' : 'Follow'}
+      about={name}
+      action={toggle}
     />
   );
 }

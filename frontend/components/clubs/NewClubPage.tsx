@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { type Club, newClub } from '@bowls/domain/clubs';
 import { chooseClub } from '@/hooks/useClubs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { api } from '@/services/api';
 import { toast } from '@/store/toasts';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { ChoiceField, TextField } from '../forms/fields';
+import { ChoiceField } from '../forms/fields';
+import { SubmitBar } from '../forms/SubmitBar';
 import { Screen } from '../shell/Screen';
+import { ClubFields } from './ClubFields';
+import { useRefreshMe } from './queries';
 
 const TYPES = [
   { value: 'club', label: 'Club' },
@@ -20,7 +20,7 @@ const TYPES = [
 ];
 
 export function NewClubPage() {
-  const client = useQueryClient();
+  const refresh = useRefreshMe();
   const form = useForm({
     resolver: zodResolver(newClub),
     defaultValues: {
@@ -31,11 +31,12 @@ export function NewClubPage() {
     },
   });
   const { control } = form;
+  const type = useWatch({ control, name: 'type' });
   const leave = useLeaveGuard(useFormState({ control }).isDirty);
-  const { submit, busy, problem } = useSubmit(form, async (details) => {
+  const saving = useSubmit(form, async (details) => {
     const club = await api.post<Club>('/clubs', details);
     chooseClub(club.id);
-    await client.invalidateQueries({ queryKey: ['me'] });
+    await refresh();
     toast.good(`${club.name} created`);
     leave(() => router.dismissTo('/'));
   });
@@ -45,15 +46,9 @@ export function NewClubPage() {
       title="Create a club"
       subtitle="You will be its admin"
       parent="/clubs"
-      footer={
-        <>
-          <Banner message={problem} />
-          <Button label="Create club" onPress={submit} busy={busy} />
-        </>
-      }
+      footer={<SubmitBar label={`Create ${type}`} {...saving} />}
     >
       <Card>
-        <TextField control={control} name="name" label="Name" autoCapitalize="words" />
         <ChoiceField
           control={control}
           name="type"
@@ -61,19 +56,7 @@ export function NewClubPage() {
           options={TYPES}
           hint="An association groups several clubs."
         />
-        <TextField
-          control={control}
-          name="town"
-          label="Town"
-          hint="Tells your club from others of the same name."
-        />
-        <TextField
-          control={control}
-          name="timeZone"
-          label="Time zone"
-          autoCapitalize="none"
-          hint="Games and reminders keep this clock."
-        />
+        <ClubFields control={control} />
       </Card>
     </Screen>
   );

@@ -3,3 +3,5 @@ import { capitalised } from '@bowls/domain/common';
 
 /** "Club · Ipswich": enough to tell namesakes apart. */
 export const describeClub = ({ type, town }: Club) => [capitalised(type), town].filter(Boolean).join(' · ');
+
+export const affiliatesTitle = ({ type }: Club) => (type === 'club' ? 'Association' : 'Member clubs');

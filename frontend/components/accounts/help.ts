@@ -1,0 +1,27 @@
+export const HELP = {
+  'For bowlers': {
+    'Who do I play next?':
+      'Open your competition and find your name. Each tie shows its date, time and venue once they are agreed.',
+    'How am I reminded of a game?':
+      'Tap Remind me beside it. Your phone tells you on the Monday, on the morning and an hour before.',
+    'Why did a result reach me late?':
+      'News comes at once while the app is open. When it is closed, your phone decides how often it may check. The bell keeps everything you missed.',
+    'Does it work with no signal?':
+      'Yes. Whatever you have opened before is still there, with the time it was last updated. A scorecard waits, and sends itself when the signal is back.',
+    'How do I see another club?':
+      "Tap your club's name at the top of the screen. If the club is in an association, that is listed there too.",
+    'Who can see my details?':
+      'Other members can see your name beside things that you enter, and the names and signatures on a card that you send. None of them sees your email address.',
+  },
+  'For match secretaries': {
+    'How do I run a knockout?':
+      'Create a competition, and type or paste the entrants, one to a line. Tap Draw, check the sheet, then Save. Tap a tie to enter its score.',
+    'What if I enter a wrong score?':
+      'Open the tie or fixture and correct it. Tables put themselves right. If the winner of a tie changes, you are asked before any later result is cleared.',
+    'Can someone else enter results?':
+      'Yes. In Settings, tap Admins, then Invite an admin, and give them the link or the code.',
+    'Can I bring back something I deleted?':
+      'Yes, from Deleted items in Settings. A deleted club waits under Clubs.',
+    'What if our only admin has left?': 'Ask whoever runs this server. They can appoint a new one.',
+  },
+};

@@ -1,0 +1,73 @@
+import type { Admin, Club } from '@bowls/domain/clubs';
+import { goBack } from '@/lib/navigation';
+import { api } from '@/services/api';
+import { confirm } from '@/store/confirm';
+import { useUserId } from '@/store/session';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Loaded } from '../common/Loaded';
+import { ClubGate } from '../shell/ClubGate';
+import { Screen } from '../shell/Screen';
+import { InviteButton, OpenInvitations } from './Invitations';
+import { useAdminList } from './queries';
+import { RowButton } from './RowButton';
+
+export function AdminsPage() {
+  return (
+    <ClubGate title="Admins" parent="/settings" adminOnly>
+      {(club) => <Admins club={club} />}
+    </ClubGate>
+  );
+}
+
+function Admins({ club }: { club: Club }) {
+  const query = useAdminList<Admin>(club.id, 'admins');
+  return (
+    <Screen
+      title="Admins"
+      subtitle={club.name}
+      parent="/settings"
+      onRefresh={query.refetch}
+      footer={<InviteButton club={club} />}
+    >
+      <Loaded query={query}>
+        {({ items }) => (
+          <Card flush>
+            {items.map((admin) => (
+              <AdminRow key={admin.id} club={club} admin={admin} alone={items.length === 1} />
+            ))}
+          </Card>
+        )}
+      </Loaded>
+      <OpenInvitations club={club} />
+    </Screen>
+  );
+}
+
+function AdminRow({ club, admin: { id, displayName }, alone }: { club: Club; admin: Admin; alone: boolean }) {
+  const isMe = useUserId() === id;
+  const label = isMe ? 'Step down' : 'Remove';
+
+  async function remove() {
+    const agreed = await confirm({
+      title: isMe ? 'Step down as an admin?' : `Remove ${displayName}?`,
+      message: `${isMe ? 'You' : 'They'} will still follow ${club.name}, but can no longer change anything in it.`,
+      action: label,
+      danger: true,
+    });
+    if (!agreed) return;
+    await api.delete(`/clubs/${club.id}/admins/${id}`);
+    if (isMe) goBack('/settings');
+  }
+
+  return (
+    <ListRow
+      icon="person"
+      title={isMe ? `${displayName} (you)` : displayName}
+      detail={alone ? 'The only admin. Invite a second, in case you are away.' : undefined}
+      trailing={
+        !alone && <RowButton label={label} about={isMe ? 'as an admin' : displayName} action={remove} />
+      }
+    />
+  );
+}

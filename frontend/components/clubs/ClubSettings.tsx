@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { Club } from '@bowls/domain/clubs';
+import { capitalised, counted } from '@bowls/domain/common';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Pill } from '../common/Pill';
+import { Section } from '../common/Section';
+import { affiliatesTitle } from './describeClub';
+import { useAffiliates } from './queries';
+
+/** The part of Settings that a club's admins see. */
+export function ClubSettings({ club }: { club: Club }) {
+  const affiliates = useAffiliates(club.id).data?.items ?? [];
+  const asking = affiliates.filter(({ status }) => status === 'asked').length;
+  const isClub = club.type === 'club';
+  return (
+    <Section title={club.name}>
+      <Card flush>
+        <ListRow
+          icon="edit"
+          title={`${capitalised(club.type)} details`}
+          detail="Name, town and time zone"
+          onPress={() => router.push('/settings/club')}
+        />
+        <ListRow
+          icon="admin-panel-settings"
+          title="Admins"
+          detail="Invite or remove an admin"
+          onPress={() => router.push('/settings/admins')}
+        />
+        <ListRow
+          icon="hub"
+          title={affiliatesTitle(club)}
+          detail={isClub ? affiliates[0]?.name : counted(affiliates.length - asking, 'club')}
+          trailing={asking > 0 && <Pill tone="warning" label={isClub ? 'Waiting' : `${asking} asking`} />}
+          onPress={() => router.push('/settings/association')}
+        />
+        <ListRow
+          icon="restore-from-trash"
+          title="Deleted items"
+          onPress={() => router.push('/settings/deleted')}
+        />
+      </Card>
+    </Section>
+  );
+}

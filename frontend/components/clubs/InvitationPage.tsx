@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useForm, useWatch } from 'react-hook-form';
+import { type Club, invitationCode } from '@bowls/domain/clubs';
+import { chooseClub } from '@/hooks/useClubs';
+import { useSubmit } from '@/hooks/useSubmit';
+import { api } from '@/services/api';
+import { toast } from '@/store/toasts';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { TextField } from '../forms/fields';
+import { SubmitBar } from '../forms/SubmitBar';
+import { Screen } from '../shell/Screen';
+import { describeClub } from './describeClub';
+import { useRefreshMe } from './queries';
+
+export function InvitationPage() {
+  const { '#': linked = '' } = useLocalSearchParams<{ '#'?: string }>();
+  const refresh = useRefreshMe();
+  const form = useForm({ resolver: zodResolver(invitationCode), values: { code: linked } });
+  const typed = useWatch({ control: form.control, name: 'code' });
+
+  // Someone who followed a link is shown whose it is before they accept.
+  const invitedTo = useQuery({
+    queryKey: ['invitation', linked],
+    queryFn: () => api.post<Club>('/invitations/look-up', { code: linked }),
+    enabled: linked !== '',
+    meta: { keep: false },
+  }).data;
+
+  const accepting = useSubmit(form, async (code) => {
+    const club = await api.post<Club>('/invitations/accept', code);
+    chooseClub(club.id);
+    await refresh();
+    toast.good(`You are an admin of ${club.name}`);
+    router.dismissTo('/');
+  });
+
+  return (
+    <Screen
+      title="Become an admin"
+      subtitle="Admins publish draws, leagues and results"
+      parent="/settings"
+      footer={<SubmitBar label="Accept invitation" {...accepting} />}
+    >
+      {invitedTo && typed === linked && (
+        <Card flush>
+          <ListRow icon="groups" title={invitedTo.name} detail={describeClub(invitedTo)} />
+        </Card>
+      )}
+      <Card>
+        <TextField
+          control={form.control}
+          name="code"
+          label="Invitation code"
+          hint="Any of your club's admins can give you one."
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={accepting.submit}
+        />
+      </Card>
+    </Screen>
+  );
+}

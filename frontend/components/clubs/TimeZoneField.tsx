@@ -1,0 +1,82 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ViewStyle } from 'react-native';
+import type { TimeZoneChoice } from '@bowls/domain/clubs';
+import { type List, searchKey } from '@bowls/domain/common';
+import { api } from '@/services/api';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/layout';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+import { Labelled, useBoxStyles } from '../forms/Labelled';
+import { SearchSheet } from './SearchSheet';
+
+const MOST_SHOWN = 30;
+
+// Where most bowls is played, offered before anything is typed.
+const COMMON = [
+  'Europe/London',
+  'Europe/Dublin',
+  'Australia/Sydney',
+  'Pacific/Auckland',
+  'Africa/Johannesburg',
+  'America/Toronto',
+];
+
+/** "New York", from "America/New_York". */
+const placeOf = (zone: string) => (zone.split('/').pop() ?? zone).replace(/_/g, ' ');
+
+function matching(zones: TimeZoneChoice[], typed: string) {
+  const key = searchKey(typed);
+  if (!key) return COMMON.flatMap((id) => zones.filter((zone) => zone.id === id));
+  return zones
+    .filter(({ id, clock }) => searchKey(`${id.replace(/_/g, ' ')} ${clock}`).includes(key))
+    .slice(0, MOST_SHOWN);
+}
+
+interface Props {
+  value: string;
+  onChange: (zone: string) => void;
+  error?: string;
+}
+
+export function TimeZoneField({ value, onChange, error }: Props) {
+  const [open, setOpen] = useState(false);
+  const { box } = useBoxStyles();
+  return (
+    <Labelled label="Time zone" hint="Games and reminders keep this clock." error={error}>
+      <Tappable
+        aria-label={`Time zone: ${placeOf(value)}`}
+        onPress={() => setOpen(true)}
+        style={[box as ViewStyle, { justifyContent: 'center' }]}
+      >
+        <Row>
+          <Text grow>{placeOf(value)}</Text>
+          <Icon name="expand-more" />
+        </Row>
+      </Tappable>
+      {open && <ZoneSheet onChange={onChange} onClose={() => setOpen(false)} />}
+    </Labelled>
+  );
+}
+
+function ZoneSheet({ onChange, onClose }: Pick<Props, 'onChange'> & { onClose: () => void }) {
+  const [typed, setTyped] = useState('');
+  const query = useQuery({
+    queryKey: ['timeZones'],
+    queryFn: () => api.get<List<TimeZoneChoice>>('/time-zones'),
+    select: ({ items }) =>
+      matching(items, typed).map(({ id, clock }) => ({ id, title: placeOf(id), detail: clock })),
+    staleTime: Infinity,
+    meta: { keep: false },
+  });
+  return (
+    <SearchSheet
+      title="Choose a time zone"
+      label="A big city on your clock"
+      whenNone="Nothing matches. Try the capital, or the name of the country."
+      {...{ typed, setTyped, query, onClose }}
+      onPick={onChange}
+    />
+  );
+}
