@@ -12,6 +12,7 @@ import { leagueRoutes } from './leagues';
 import { meRoutes } from './me';
 import { noticeRoutes } from './notices';
 import { noticeSettingsRoutes, unsubscribeRoutes } from './noticeSettings';
+import { scorecardRoutes } from './scorecards';
 import { socialRoutes } from './social';
 import type { Routes } from './types';
 
@@ -22,6 +23,7 @@ export const ROUTES: Record<string, Routes[]> = {
   Clubs: [clubRoutes, adminRoutes, associationRoutes],
   Competitions: [knockoutRoutes, knockoutFileRoutes],
   Leagues: [leagueRoutes, leagueFileRoutes],
+  Scorecards: [scorecardRoutes],
   Items: [itemRoutes],
   Notices: [noticeRoutes, noticeSettingsRoutes, unsubscribeRoutes, eventRoutes],
 };

@@ -22,7 +22,8 @@ interface Props<Summary> {
   create?: { label: string; href: Href };
   /** Shown above the list whether or not it loads. */
   above?: (club: Club) => ReactNode;
-  children: (items: Summary[], club: Club) => ReactNode;
+  /** `next` is where older items start, if the server gives this list a page at a time. */
+  children: (items: Summary[], club: Club, next?: string) => ReactNode;
 }
 
 /** One of Home's five tabs: the chosen club's list of that kind. */
@@ -69,9 +70,9 @@ function ClubTab<Summary>({
       )}
       {above?.(club)}
       <Loaded query={query}>
-        {({ items }) =>
+        {({ items, next }) =>
           items.length > 0 ? (
-            children(items, club)
+            children(items, club, next)
           ) : (
             <EmptyState icon={icon} title="Your club has nothing published yet" message={whenEmpty} />
           )

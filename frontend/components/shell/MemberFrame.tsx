@@ -11,6 +11,7 @@ import { newQueryClient } from '@/services/queryClient';
 import { restoreRemembered } from '@/store/remembered';
 import { type Session, useSession } from '@/store/session';
 import { useNoticeAlerts } from '../notices/useNoticeAlerts';
+import { useCardQueue } from '../scorecards/useCardQueue';
 import { useIsWide } from '../theme';
 import { Sidebar } from './Sidebar';
 
@@ -56,6 +57,7 @@ function Account({ token, userId }: Session) {
 function Screens() {
   useLiveCache();
   useNoticeAlerts();
+  useCardQueue();
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {useIsWide() && <Sidebar />}

@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import type { Db, Tables } from '../tables';
+
+/** False if its id or its key is taken. */
+export async function insertCard(db: Db, card: Tables['scorecards']) {
+  const inserted = await db
+    .insertInto('scorecards')
+    .values(card)
+    .onConflict((clash) => clash.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return inserted !== undefined;
+}
+
+const cards = (db: Db) =>
+  db
+    .selectFrom('scorecards')
+    .innerJoin('clubs', 'clubs.id', 'scorecards.clubId')
+    .leftJoin('users', 'users.id', 'scorecards.senderId')
+    .select(['scorecards.id', 'key', 'clubId', 'senderId', 'competitionName', 'format', 'sideA', 'sideB'])
+    .select(['ends', 'playedAt', 'clubs.name as clubName', 'clubs.timeZone', 'users.displayName']);
+
+const shownCards = (db: Db) => cards(db).where('removedAt', 'is', null).where('clubs.deletedAt', 'is', null);
+
+/** Removed or not. */
+export const findCardById = (db: Db, id: string) =>
+  cards(db).where('scorecards.id', '=', id).executeTakeFirst();
+
+export type CardRow = NonNullable<Awaited<ReturnType<typeof findCardById>>>;
+
+export const findCardByKey = (db: Db, key: string) =>
+  shownCards(db).select(['signatureA', 'signatureB']).where('key', '=', key).executeTakeFirst();
+
+/** The latest sent first, starting at the card whose key is `from`. */
+export function cardsOfClub(db: Db, clubId: string, limit: number, from?: string) {
+  const start = sql`select "sentAt", "key" from "scorecards" where "key" = ${from}`;
+  return shownCards(db)
+    .where('clubId', '=', clubId)
+    .$if(from !== undefined, (query) => query.where(sql<boolean>`("sentAt", "key") <= (${start})`))
+    .orderBy('sentAt', 'desc')
+    .orderBy('key', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** False if it had been removed already. */
+export async function markRemoved(db: Db, key: string, removedAt: string) {
+  const { numUpdatedRows } = await db
+    .updateTable('scorecards')
+    .set({ removedAt, signatureA: null, signatureB: null })
+    .where('key', '=', key)
+    .where('removedAt', 'is', null)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}

@@ -1,0 +1,95 @@
+import { randomInt } from 'node:crypto';
+import { conflict } from '@bowls/domain/common';
+import { clubTopic } from '@bowls/domain/notices';
+import {
+  type CardToSend,
+  type SentCard,
+  cardPath,
+  newCardKey,
+  refuseUnlessFinished,
+  sayCardResult,
+} from '@bowls/domain/scorecards';
+import type { Caller, Context } from '../../context';
+import { findCardById, insertCard, markRemoved } from '../../database/scorecards/scorecards';
+import type { Db } from '../../database/tables';
+import { requireAdmin } from '../../policies/clubs';
+import { requireFollower } from '../../policies/scorecards';
+import { type Limit, limitAttempts } from '../attempts';
+import { announce } from '../notices/announce';
+import { type Write, transact } from '../transact';
+import { openCard, sentCardOf } from './read';
+import { refuseFalseSignatures } from './signatures';
+
+// Room for a weekend's cards that waited for a signal, but not for flooding a club's notices.
+const SENDING: Limit = { what: 'cards sent', most: 30, minutes: 60 };
+
+/** Sending a card again, as after a lost reply, gives the first answer and changes nothing. */
+export async function sendCard(
+  context: Context,
+  caller: Caller,
+  card: CardToSend,
+  randomBelow: (limit: number) => number = randomInt,
+): Promise<SentCard> {
+  // Before any refusal, since the app takes one to mean that the club does not have the card.
+  const earlier = await findSent(context.db, caller, card.id);
+  if (earlier) return earlier;
+
+  await requireFollower(context.db, caller, card.clubId);
+  refuseUnlessFinished(card);
+  await limitAttempts(context, SENDING, caller.id);
+  await refuseFalseSignatures(card);
+
+  const { status, ...fields } = card;
+  return transact(context, async (write) => {
+    const row = {
+      ...fields,
+      senderId: caller.id,
+      competitionName: card.competitionName || null,
+      ends: JSON.stringify(card.ends),
+      playedAt: new Date(card.playedAt).toISOString(),
+      sentAt: write.now,
+      removedAt: null,
+    };
+    for (;;) {
+      const isNew = await insertCard(write.db, { ...row, key: newCardKey(randomBelow) });
+      const sent = await findSent(write.db, caller, card.id);
+      // Neither stored nor there already: the key is another card's.
+      if (!sent) continue;
+      if (isNew) {
+        await tellClub(write, caller, sent.clubId, {
+          title: sent.competitionName ? `Scorecard: ${sent.competitionName}` : 'Scorecard',
+          body: sayCardResult(sent),
+          link: cardPath(sent.key),
+        });
+      }
+      return sent;
+    }
+  });
+}
+
+async function findSent(db: Db, caller: Caller, id: string) {
+  const row = await findCardById(db, id);
+  if (row && row.senderId !== caller.id) throw conflict('id_taken', 'Someone else has sent this card.');
+  return row && sentCardOf(row);
+}
+
+export async function removeCard(context: Context, caller: Caller, key: string) {
+  const { clubId } = await openCard(context, caller, key);
+  await transact(context, async (write) => {
+    await requireAdmin(write.db, caller, clubId);
+    if (!(await markRemoved(write.db, key, write.now))) return;
+    // By its key alone, since its words may be why it was removed.
+    const body = `Card ${key} has been removed`;
+    await tellClub(write, caller, clubId, { title: 'Scorecard', body, link: '/scorecards' });
+  });
+}
+
+function tellClub(
+  write: Write,
+  caller: Caller,
+  clubId: string,
+  words: Record<'title' | 'body' | 'link', string>,
+) {
+  write.signal({ type: 'list', clubId, list: 'scorecards' });
+  return announce(write, { ...words, topic: clubTopic(clubId), itemId: null, authorId: caller.id });
+}

@@ -1,0 +1,4 @@
+export * from './card';
+export * from './keys';
+export * from './schemas';
+export * from './search';

@@ -1,0 +1,46 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { searchKey } from '../common';
+import type { CardSummary } from './schemas';
+
+type Searchable = Pick<CardSummary, 'key' | 'competitionName' | 'sideA' | 'sideB' | 'date'>;
+
+// Each way of writing a day, in the shape that `wordsOf` leaves it. Days come before months.
+const DATE_WORDS = "EEEE 'the' d do 'of' MMMM yyyy d/M d/M/yy d/M/yyyy M/yyyy yyyy/M yyyy/M/d";
+const FIGURES = /^\d[\d./-]*$/;
+
+const wordsOf = (text: string) =>
+  text
+    .split(/[\s,]+/)
+    .map(searchKey)
+    .map((word) => (FIGURES.test(word) ? word.split(/\D+/).filter(Boolean).map(Number).join('/') : word))
+    .filter(Boolean);
+
+// Figures in a date must match whole, or "8 May" would find the 18th and the 28th.
+const inDate = (word: string) => (/^\d/.test(word) ? ` ${word} ` : ` ${word}`);
+
+/**
+ * Prepares cards once, so that searching keeps up with typing. A card is found by part of its key,
+ * or when every word typed is in its competition, its names or its date.
+ */
+export function cardFinder<Card extends Searchable>(cards: readonly Card[]) {
+  const dates = new Map<string, string>();
+  const prepared = cards.map((card) => {
+    const date = dates.get(card.date) ?? ` ${format(parseISO(card.date), DATE_WORDS).toLowerCase()} `;
+    dates.set(card.date, date);
+    const names = wordsOf(`${card.competitionName ?? ''} ${card.sideA} v ${card.sideB}`).join(' ');
+    return { card, key: card.key.toLowerCase(), date, names };
+  });
+
+  return function find(typed: string) {
+    const key = searchKey(typed);
+    const words = wordsOf(typed).map((word) => ({ word, asDate: inDate(word) }));
+    return prepared
+      .filter(
+        (entry) =>
+          entry.key.includes(key) ||
+          words.every(({ word, asDate }) => entry.names.includes(word) || entry.date.includes(asDate)),
+      )
+      .map(({ card }) => card);
+  };
+}

@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  cardFinder,
+  cardKey,
+  cardTotals,
+  newCardKey,
+  refuseUnlessFinished,
+  sayCardResult,
+  withEnd,
+} from '../src/scorecards';
+
+const end = fc.record({ scorer: fc.constantFrom('A', 'B'), shots: fc.integer({ min: 1, max: 8 }) });
+const record = (played) => played.reduce((ends, { scorer, shots }) => withEnd(ends, scorer, shots), []);
+
+test('any card kept end by end can be finished, and its totals are the sums of its ends', () => {
+  fc.assert(
+    fc.property(fc.array(end, { minLength: 1, maxLength: 100, size: 'max' }), (played) => {
+      const ends = record(played);
+      const sums = { A: 0, B: 0 };
+      for (const { scorer, shots } of played) sums[scorer] += shots;
+      expect(() => refuseUnlessFinished({ status: 'finished', ends })).not.toThrow();
+      expect(cardTotals(ends)).toEqual({ totalA: sums.A, totalB: sums.B });
+    }),
+  );
+});
+
+test('the 101st end is refused, naming the limit', () => {
+  expect(() => record(Array(101).fill({ scorer: 'A', shots: 1 }))).toThrow('at most 100 ends');
+});
+
+test.each([
+  [21, 18, 'Ann beat Bob 21-18'],
+  [0, 21, 'Bob beat Ann 21-0'],
+  [15, 15, 'Ann drew with Bob 15-15'],
+])('%i-%i reads "%s"', (totalA, totalB, words) => {
+  expect(sayCardResult({ sideA: 'Ann', sideB: 'Bob', totalA, totalB })).toBe(words);
+});
+
+test('a key never has 0, O, 1 or I, and is accepted in either case and with spaces', () => {
+  fc.assert(
+    fc.property(fc.infiniteStream(fc.nat()), (numbers) => {
+      const key = newCardKey((limit) => numbers.next().value % limit);
+      expect(key).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
+      expect(cardKey.parse(` ${key.slice(0, 3).toLowerCase()} ${key.slice(3)}`)).toBe(key);
+    }),
+  );
+});
+
+describe('searching the archive', () => {
+  const card = (key, date, competitionName, sideA, sideB) => ({ key, date, competitionName, sideA, sideB });
+  const find = cardFinder([
+    card('KX7PQ2', '2027-05-08', 'Club Singles', 'Siân O’Neill', 'Bob McSmith'),
+    card('B8CDEF', '2027-05-18', 'Over-60s Pairs', 'Ann & Cy', 'Di/Ed'),
+    card('GH3JKL', '2026-08-05', null, 'Bob Jones', '4th Battalion'),
+  ]);
+  const keys = (typed) => find(typed).map(({ key }) => key);
+
+  test.each([
+    '8 May',
+    '8th May',
+    'May 8',
+    'the 8th of may',
+    'Sat 8 May 2027',
+    'Saturday, May 8th, 2027',
+    '08 MAY',
+    '8/5',
+    '08/05/2027',
+    '8/5/27',
+    '8.5.27',
+    '8-5-2027',
+    '2027-05-08',
+  ])('"%s" finds that day, and neither the 18th nor the 5th of August', (typed) => {
+    expect(keys(typed)).toEqual(['KX7PQ2']);
+  });
+
+  test.each([
+    ['', ['KX7PQ2', 'B8CDEF', 'GH3JKL']],
+    ['kx7pq2', ['KX7PQ2']],
+    ['gh3', ['GH3JKL']],
+    ['CLUB singles', ['KX7PQ2']],
+    ["sian o'neill", ['KX7PQ2']],
+    ['smith', ['KX7PQ2']],
+    ['bob', ['KX7PQ2', 'GH3JKL']],
+    ['bob aug', ['GH3JKL']],
+    ['cy v di', ['B8CDEF']],
+    ['60s', ['B8CDEF']],
+    ['4', ['GH3JKL']],
+    ['may 2027', ['KX7PQ2', 'B8CDEF']],
+    ['2026', ['GH3JKL']],
+    ['.*', []],
+    ['nobody', []],
+  ])('"%s" finds %j', (typed, found) => {
+    expect(keys(typed)).toEqual(found);
+  });
+
+  test('a card is always found by the whole of a name on it', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), (name) => {
+        expect(cardFinder([card('KX7PQ2', '2027-05-08', null, name, 'Bob')])(name)).toHaveLength(1);
+      }),
+    );
+  });
+});

@@ -1,0 +1,134 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { FlatList } from 'react-native';
+import { LIMITS, counted } from '@bowls/domain/common';
+import { type SentCard, cardFinder } from '@bowls/domain/scorecards';
+import { useAction } from '@/hooks/useAction';
+import { deleteArchived, readArchive } from '@/services/scorecards/archive';
+import { useAttempts } from '@/services/scorecards/queue';
+import { confirm } from '@/store/confirm';
+import { useUserId } from '@/store/session';
+import { Button, IconButton } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Column } from '../common/layout';
+import { NotLoaded } from '../common/Loaded';
+import { Skeleton } from '../common/Skeleton';
+import { Text } from '../common/Text';
+import { TextBox } from '../forms/TextBox';
+import { Screen, usePageStyle } from '../shell/Screen';
+import { space } from '../theme';
+import { CardTile } from './CardTile';
+import { FROM_DEVICE } from './fromDevice';
+import { KeySheet } from './KeySheet';
+import { whoPlayed } from './words';
+
+export function ArchivePage() {
+  const userId = useUserId();
+  const page = usePageStyle();
+  const [typed, setTyped] = useState('');
+  const [askingKey, setAskingKey] = useState(false);
+  const query = useQuery({
+    ...FROM_DEVICE,
+    queryKey: ['archive'],
+    queryFn: () => readArchive(userId),
+    select: cardFinder,
+    enabled: useIsFocused(),
+  });
+  const { data: find, refetch } = query;
+  const search = useDeferredValue(typed.trim());
+  const found = find?.(search);
+
+  // A queued card may arrive while the archive is open.
+  useEffect(() => useAttempts.subscribe(() => void refetch()), [refetch]);
+
+  const { run: remove } = useAction(async (card: SentCard) => {
+    const agreed = await confirm({
+      title: `Delete ${whoPlayed(card)}?`,
+      message: `This deletes only this device's copy. While the club has the card, the key ${card.key} will bring it back.`,
+      action: 'Delete card',
+      danger: true,
+    });
+    if (!agreed) return;
+    await deleteArchived(userId, card.key);
+    await refetch();
+  });
+
+  function nothingFound() {
+    if (!found) return query.isPending ? <Skeleton /> : <NotLoaded query={query} />;
+    return search ? (
+      <EmptyState
+        icon="search-off"
+        title="No card matches"
+        message="Only cards on this device are searched. For any other, use Open by key."
+      />
+    ) : (
+      <EmptyState
+        icon="inventory-2"
+        title="Your archive is empty"
+        message="Cards that you send or open are kept here, and need no signal."
+      />
+    );
+  }
+
+  return (
+    <Screen
+      fixed
+      title="Archive"
+      subtitle="Cards kept on this device"
+      parent="/scorecards"
+      footer={<Button kind="tinted" icon="key" label="Open by key" onPress={() => setAskingKey(true)} />}
+    >
+      <FlatList
+        data={found}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => <ArchivedTile card={item} onDelete={remove} />}
+        initialNumToRender={6}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={page}
+        ListEmptyComponent={nothingFound()}
+        ListHeaderComponent={
+          <Column gap="xs">
+            <TextBox
+              label="Search"
+              placeholder="Key, date, competition or name"
+              value={typed}
+              onChange={setTyped}
+              inputMode="search"
+              autoCapitalize="none"
+              autoCorrect={false}
+              maxLength={LIMITS.name}
+            />
+            <Text variant="small" color="quiet" aria-live="polite">
+              {found?.length ? counted(found.length, 'card') : ''}
+            </Text>
+          </Column>
+        }
+      />
+      {askingKey && <KeySheet onClose={() => setAskingKey(false)} />}
+    </Screen>
+  );
+}
+
+const ArchivedTile = memo(function ArchivedTile({
+  card,
+  onDelete,
+}: {
+  card: SentCard;
+  onDelete: (card: SentCard) => void;
+}) {
+  return (
+    <CardTile
+      card={card}
+      action={
+        <IconButton
+          icon="delete-outline"
+          label={`Delete card ${card.key}`}
+          onPress={() => onDelete(card)}
+          style={{ marginLeft: -space.sm, marginRight: space.xs }}
+        />
+      }
+    />
+  );
+});

@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Href, router } from 'expo-router';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { FORMATS, capitalised } from '@bowls/domain/common';
+import { type CardDetails, cardDetails } from '@bowls/domain/scorecards';
+import { useMyClubs } from '@/hooks/useClubs';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { newId } from '@/lib/ids';
+import { goBack } from '@/lib/navigation';
+import { changeCard, startCard } from '@/store/ownCards';
+import { useUserId } from '@/store/session';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { ChoiceField, TextField } from '../forms/fields';
+import { ClubGate } from '../shell/ClubGate';
+import { Screen } from '../shell/Screen';
+import { IN_HAND, OwnCardGate } from './OwnCardGate';
+import { ownCardPath } from './words';
+
+const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: capitalised(value) }));
+
+export function NewCardPage() {
+  const userId = useUserId();
+
+  async function start(details: CardDetails) {
+    const id = newId();
+    await startCard(userId, id, details);
+    return () => router.replace(ownCardPath(id));
+  }
+
+  return (
+    <ClubGate title="New card" parent="/scorecards">
+      {(club) => (
+        <DetailsForm
+          title="New card"
+          action="Start card"
+          parent="/scorecards"
+          details={{ clubId: club.id, format: 'singles', sideA: '', sideB: '', competitionName: '' }}
+          save={start}
+        />
+      )}
+    </ClubGate>
+  );
+}
+
+export function EditCardPage() {
+  const userId = useUserId();
+  return (
+    <OwnCardGate only={IN_HAND}>
+      {(card) => (
+        <DetailsForm
+          title="Card details"
+          action="Save"
+          parent={ownCardPath(card.id)}
+          details={cardDetails.parse(card)}
+          save={async (details) => {
+            await changeCard(userId, card.id, IN_HAND, () => details);
+            return () => goBack(ownCardPath(card.id));
+          }}
+        />
+      )}
+    </OwnCardGate>
+  );
+}
+
+interface Props {
+  title: string;
+  action: string;
+  parent: Href;
+  details: CardDetails;
+  /** Resolves to the way out of the form. */
+  save: (details: CardDetails) => Promise<() => void>;
+}
+
+function DetailsForm({ title, action, parent, details, save }: Props) {
+  const form = useForm({ resolver: zodResolver(cardDetails), defaultValues: details });
+  const { control } = form;
+  const leave = useLeaveGuard(useFormState({ control }).isDirty);
+  const { submit, busy, problem } = useSubmit(form, async (typed) => leave(await save(typed)));
+  const clubs = (useMyClubs().data?.items ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const isSingles = useWatch({ control, name: 'format' }) === 'singles';
+  const names = { autoCapitalize: 'words', autoCorrect: false, control } as const;
+
+  return (
+    <Screen
+      title={title}
+      subtitle="No signal is needed"
+      parent={parent}
+      footer={
+        <>
+          <Banner message={problem} />
+          <Button label={action} onPress={submit} busy={busy} />
+        </>
+      }
+    >
+      <Card>
+        <ChoiceField control={control} name="format" label="Format" options={FORMAT_OPTIONS} />
+        <TextField
+          {...names}
+          name="sideA"
+          label={isSingles ? 'Player' : 'Players'}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('sideB')}
+        />
+        <TextField
+          {...names}
+          name="sideB"
+          label={isSingles ? 'Opponent' : 'Opponents'}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('competitionName')}
+        />
+        <TextField
+          {...names}
+          name="competitionName"
+          label="Competition"
+          hint="Leave this empty for a friendly."
+          onSubmitEditing={submit}
+        />
+        {clubs.some(({ value }) => value !== details.clubId) && (
+          <ChoiceField control={control} name="clubId" label="Send the card to" options={clubs} />
+        )}
+      </Card>
+    </Screen>
+  );
+}

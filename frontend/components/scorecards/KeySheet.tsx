@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { KEY_LENGTH, cardKey, cardPath } from '@bowls/domain/scorecards';
+import { useSubmit } from '@/hooks/useSubmit';
+import { openByKey } from '@/services/scorecards/archive';
+import { useUserId } from '@/store/session';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+import { TextField } from '../forms/fields';
+
+const keyForm = z.object({ key: cardKey });
+
+export function KeySheet({ onClose }: { onClose: () => void }) {
+  const userId = useUserId();
+  const form = useForm({ resolver: zodResolver(keyForm), defaultValues: { key: '' } });
+  const { submit, busy, problem } = useSubmit(form, async ({ key }) => {
+    await openByKey(userId, key);
+    onClose();
+    router.push(cardPath(key));
+  });
+  return (
+    <Sheet
+      title="Open by key"
+      onClose={onClose}
+      footer={<Button label="Open card" onPress={submit} busy={busy} />}
+    >
+      <TextField
+        control={form.control}
+        name="key"
+        label="The card's key"
+        hint={`${KEY_LENGTH} letters and numbers, given when the card was sent.`}
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+      <Banner message={problem} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { cardPath } from '@bowls/domain/scorecards';
+import { useAttempts } from '@/services/scorecards/queue';
+import { type OwnCard, useOwnCards } from '@/store/ownCards';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Skeleton } from '../common/Skeleton';
+import { Screen } from '../shell/Screen';
+import { ownCardPath } from './words';
+
+/** The statuses in which a card can still be changed. */
+export const IN_HAND: OwnCard['status'][] = ['inProgress', 'finished'];
+
+interface Props {
+  /** For a screen above the card's own, which it returns to in any other status. */
+  only?: OwnCard['status'][];
+  /** Draws the whole `Screen`. */
+  children: (card: OwnCard) => ReactNode;
+}
+
+/** Finds the unsent card named by the route's `[id]`, and follows it to its key once it is sent. */
+export function OwnCardGate({ only, children }: Props) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const cards = useOwnCards();
+  const card = cards?.find((own) => own.id === id);
+  const key = useAttempts((attempts) => attempts[id]?.key);
+  const isElsewhere = Boolean(cards && only && !(card && only.includes(card.status)));
+
+  useFocusEffect(() => {
+    if (isElsewhere) router.dismissTo(ownCardPath(id));
+    else if (key) router.replace(cardPath(key));
+  });
+
+  if (card && !isElsewhere) return children(card);
+  return (
+    <Screen title="Scorecard" parent="/scorecards">
+      {!cards || key || isElsewhere ? (
+        <Skeleton cards={1} />
+      ) : (
+        <EmptyState
+          icon="search-off"
+          title="This card isn't here"
+          message="A card stays on the device that keeps it until it is sent. After that it is in the archive."
+        >
+          <Button label="Open the archive" onPress={() => router.replace('/archive')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

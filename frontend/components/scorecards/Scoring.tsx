@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { type CardEnd, refuseUnlessFinished, withEnd } from '@bowls/domain/scorecards';
+import { messageOf } from '@/services/failure';
+import { type OwnCard, changeCard } from '@/store/ownCards';
+import { useUserId } from '@/store/session';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Row } from '../common/layout';
+import { Text } from '../common/Text';
+import { ShotsPad } from '../forms/ShotsPad';
+import { CardScreen } from './CardScreen';
+import { IN_HAND } from './OwnCardGate';
+import { ownCardPath } from './words';
+
+/** A card during play: one tap records an end. */
+export function Scoring({ card }: { card: OwnCard }) {
+  const userId = useUserId();
+  const [failure, setFailure] = useState<string>();
+  const last = card.ends.at(-1);
+
+  // A failure stays in view, not in a toast: the marker may have pocketed the phone already.
+  const change = (how: (stored: OwnCard) => Partial<OwnCard>, then?: () => void) =>
+    changeCard(userId, card.id, IN_HAND, how).then(
+      () => {
+        setFailure(undefined);
+        then?.();
+      },
+      (error) => setFailure(messageOf(error)),
+    );
+
+  const record = (scorer: CardEnd['scorer']) => (shots: number) =>
+    change(({ ends }) => ({ status: 'inProgress', ends: withEnd(ends, scorer, shots) }));
+
+  const undo = () => change(({ ends }) => ({ status: 'inProgress', ends: ends.slice(0, -1) }));
+
+  const finish = () =>
+    change(
+      ({ ends }) => {
+        refuseUnlessFinished({ status: 'finished', ends });
+        return { status: 'finished' };
+      },
+      () => router.navigate(`${ownCardPath(card.id)}/sign`),
+    );
+
+  return (
+    <CardScreen
+      card={card}
+      footer={
+        <>
+          <Banner message={failure} />
+          <Row wrap gap="sm">
+            <Button grow kind="plain" icon="undo" label="Undo last end" disabled={!last} onPress={undo} />
+            <Button grow label="Finish" onPress={finish} />
+          </Row>
+        </>
+      }
+    >
+      <Card>
+        <Row wrap gap="sm">
+          <Text variant="heading" level={2}>
+            End {card.ends.length + 1}
+          </Text>
+          <Text variant="small" color="quiet" numberOfLines={1} style={styles.last}>
+            {last ? `Last end: ${last.shots} to ${card[`side${last.scorer}`]}` : 'Tap the shots won'}
+          </Text>
+        </Row>
+        <ShotsPad side={card.sideA} onPick={record('A')} />
+        <ShotsPad side={card.sideB} onPick={record('B')} />
+      </Card>
+    </CardScreen>
+  );
+}
+
+// Always one line, so that the buttons below never move under a thumb.
+const styles = StyleSheet.create({ last: { flexGrow: 1, flexBasis: 120, textAlign: 'right' } });

@@ -1,0 +1,123 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Image, View } from 'react-native';
+import { capitalised, counted, sayFullDate } from '@bowls/domain/common';
+import { type Scorecard, cardPath } from '@bowls/domain/scorecards';
+import { useAction } from '@/hooks/useAction';
+import { useIsAdmin } from '@/hooks/useClubs';
+import { api } from '@/services/api';
+import { deleteArchived, openByKey } from '@/services/scorecards/archive';
+import { confirm } from '@/store/confirm';
+import { useUserId } from '@/store/session';
+import { toast } from '@/store/toasts';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { Column, Row } from '../common/layout';
+import { NotLoaded } from '../common/Loaded';
+import { Menu } from '../common/Menu';
+import { Section } from '../common/Section';
+import { Skeleton } from '../common/Skeleton';
+import { Text } from '../common/Text';
+import { Totals } from '../common/Totals';
+import { Screen } from '../shell/Screen';
+import { EndByEnd } from './EndByEnd';
+import { FROM_DEVICE } from './fromDevice';
+import { usePaperStyles } from './paper';
+import { cardTitle } from './words';
+
+export function SentCardPage() {
+  const { key } = useLocalSearchParams<{ key: string }>();
+  const userId = useUserId();
+  const query = useQuery({ ...FROM_DEVICE, queryKey: ['card', key], queryFn: () => openByKey(userId, key) });
+  if (query.data) return <SentCard {...query.data} />;
+  return (
+    <Screen title="Scorecard" parent="/scorecards">
+      {query.isPending ? <Skeleton cards={2} /> : <NotLoaded query={query} />}
+    </Screen>
+  );
+}
+
+function SentCard({ card, kept }: { card: Scorecard; kept: boolean }) {
+  const userId = useUserId();
+  const isAdmin = useIsAdmin(card.clubId);
+  const remove = useAction(async () => {
+    const agreed = await confirm({
+      title: `Remove card ${card.key}?`,
+      message:
+        "It will leave the club's list for good, and its key will stop working. Members who have opened it keep their own copies.",
+      action: 'Remove card',
+      danger: true,
+    });
+    if (!agreed) return;
+    await api.delete(cardPath(card.key));
+    await deleteArchived(userId, card.key);
+    router.dismissTo('/scorecards');
+    toast.good(`Card ${card.key} removed`);
+  });
+
+  return (
+    <Screen
+      title={cardTitle(card)}
+      subtitle={sayFullDate(card.date)}
+      parent="/scorecards"
+      actions={
+        isAdmin && (
+          <Menu
+            title="Scorecard"
+            entries={[{ title: 'Remove from the club', icon: 'delete', danger: true, onPress: remove.run }]}
+          />
+        )
+      }
+    >
+      {!kept && (
+        <Banner tone="warning" message="This device is out of room, so the card is not in your archive." />
+      )}
+      <Card>
+        <Totals {...card} />
+        <Text variant="small" color="quiet">
+          {capitalised(card.format)}, {counted(card.ends.length, 'end')}. Sent to {card.clubName} by{' '}
+          {card.sentBy}.
+        </Text>
+      </Card>
+      <Card>
+        <Row wrap gap="sm" style={{ justifyContent: 'space-between' }}>
+          <Text variant="label">Key</Text>
+          <Text variant="score" color="green" selectable style={{ letterSpacing: 3 }}>
+            {card.key}
+          </Text>
+        </Row>
+      </Card>
+      <EndByEnd card={card} />
+      <Section title="Signatures">
+        <Card>
+          <Row wrap>
+            <Signature side={card.sideA} png={card.signatureA} />
+            <Signature side={card.sideB} png={card.signatureB} />
+          </Row>
+        </Card>
+      </Section>
+    </Screen>
+  );
+}
+
+function Signature({ side, png }: { side: string; png: string | null }) {
+  const styles = usePaperStyles();
+  return (
+    <Column gap="xs" style={styles.side}>
+      <Text variant="label">{side}</Text>
+      {png ? (
+        <View style={styles.paper}>
+          <Image
+            source={{ uri: `data:image/png;base64,${png}` }}
+            accessible
+            aria-label={`Signature for ${side}`}
+            resizeMode="contain"
+            style={styles.fill}
+          />
+        </View>
+      ) : (
+        <Text color="quiet">Not signed</Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { pictureOf } from '@/lib/picture';
+import { Button } from '../common/Button';
+import { Column, Row } from '../common/layout';
+import { Text } from '../common/Text';
+import { INK, PAPER, WHITE, usePaperStyles } from './paper';
+
+export interface Pad {
+  /** A base64 PNG, or null if nobody has signed. */
+  picture: () => Promise<string | null>;
+}
+
+interface Props {
+  side: string;
+  /** An SVG path, in the paper's own pixels so that it survives the phone being turned. */
+  ink: string;
+  setInk: (change: (ink: string) => string) => void;
+  ref: Ref<Pad>;
+}
+
+export function SignaturePad({ side, ink, setInk, ref }: Props) {
+  const styles = usePaperStyles();
+  const frame = useRef<View>(null);
+  const drawing = useRef<Svg>(null);
+  const [scale, setScale] = useState(1);
+
+  useImperativeHandle(ref, () => ({
+    picture: async () =>
+      ink && frame.current && drawing.current
+        ? pictureOf({ frame: frame.current, drawing: drawing.current }, PAPER)
+        : null,
+  }));
+
+  const point = ({ x, y }: { x: number; y: number }) => `${(x * scale).toFixed(1)} ${(y * scale).toFixed(1)}`;
+  // With no distance to travel first, the pen takes the touch before the page can scroll with it.
+  const pen = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .withTestId(`pen for ${side}`)
+    .onBegin((at) => setInk((drawn) => `${drawn}M${point(at)}h0.1`))
+    .onUpdate((at) => setInk((drawn) => `${drawn}${drawn ? 'L' : 'M'}${point(at)}`));
+
+  return (
+    <Column gap="none" style={styles.side}>
+      <Row>
+        <Text variant="label" grow>
+          {side}
+        </Text>
+        <Button
+          kind="link"
+          label="Clear"
+          aria-label={`Clear the signature for ${side}`}
+          disabled={!ink}
+          onPress={() => setInk(() => '')}
+        />
+      </Row>
+      <GestureHandlerRootView style={styles.paper}>
+        <GestureDetector gesture={pen}>
+          <View
+            ref={frame}
+            role="img"
+            accessible
+            aria-label={`Signature pad for ${side}`}
+            collapsable={false}
+            onLayout={({ nativeEvent: { layout } }) => setScale(PAPER.width / (layout.width || PAPER.width))}
+            style={styles.fill}
+          >
+            <Svg ref={drawing} width="100%" height="100%" viewBox={`0 0 ${PAPER.width} ${PAPER.height}`}>
+              <Rect {...PAPER} fill={WHITE} />
+              <Path
+                d={ink}
+                fill="none"
+                stroke={INK}
+                strokeWidth={4}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+    </Column>
+  );
+}

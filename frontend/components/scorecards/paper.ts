@@ -1,0 +1,22 @@
+import { PALETTES, radius, themed } from '../theme';
+
+/** A signature's size in pixels. */
+export const PAPER = { width: 600, height: 240 };
+
+// A signature is dark ink on white in either theme, since everyone sees the same picture.
+export const { card: WHITE, text: INK } = PALETTES.light;
+
+export const usePaperStyles = themed((colors) => ({
+  paper: {
+    width: '100%',
+    aspectRatio: PAPER.width / PAPER.height,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.outline,
+    backgroundColor: WHITE,
+  },
+  // Side by side where there is room.
+  side: { flexGrow: 1, flexBasis: 260, alignSelf: 'flex-end' },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,58 @@
+import { create } from 'zustand';
+import { sentCard } from '@bowls/domain/scorecards';
+import { takingTurns } from '@/lib/inTurn';
+import { changeCard, discardCard, loadOwnCards, readOwnCard } from '@/store/ownCards';
+import { useSession } from '@/store/session';
+import { toast } from '@/store/toasts';
+import { api } from '../api';
+import { isRefusal, messageOf, refusedAs } from '../failure';
+import { archiveCard, expecting } from './archive';
+
+interface Attempt {
+  busy?: boolean;
+  /** Why it is still waiting. */
+  problem?: string;
+  key?: string;
+}
+
+/** The latest attempt to send each card since the app opened, by the card's id. */
+export const useAttempts = create<Record<string, Attempt | undefined>>(() => ({}));
+
+const note = (id: string, attempt: Attempt) => useAttempts.setState({ [id]: attempt });
+const isSignedIn = (userId: string) => useSession.getState().session?.userId === userId;
+const inTurn = takingTurns();
+
+/** Tries each of an account's queued cards, oldest first. It is safe to call at any time. */
+export async function sendQueued(userId: string) {
+  try {
+    const queued = (await loadOwnCards(userId)).filter(({ status }) => status === 'queued');
+    await Promise.all(queued.reverse().map(({ id }) => inTurn(() => attempt(userId, id))));
+  } catch {
+    toast.error('The scorecards on this device could not be read or saved. Close the app and open it again.');
+  }
+}
+
+/** A card leaves the queue only once it is in the archive. The server knows a repeat by its id. */
+async function attempt(userId: string, id: string) {
+  const kept = await readOwnCard(userId, id);
+  // Nothing is awaited between this check and the request, which takes the token of whoever is signed in.
+  if (kept?.card.status !== 'queued' || !isSignedIn(userId)) return;
+  const { card, signatures } = kept;
+  note(id, { busy: true });
+  try {
+    const sent = expecting(
+      sentCard,
+      await api.post('/scorecards', { ...card, ...signatures, status: 'finished' }),
+    );
+    await archiveCard(userId, { ...sent, ...signatures });
+    note(id, { key: sent.key });
+    await discardCard(userId, id);
+    if (isSignedIn(userId)) toast.good(`Card sent. Its key is ${sent.key}.`);
+  } catch (error) {
+    const problem = messageOf(error);
+    note(id, { problem });
+    if (!isRefusal(error) || refusedAs(error, 'signed_out')) return;
+    await changeCard(userId, id, ['queued'], () => ({ status: 'refused', refusal: problem }));
+    if (isSignedIn(userId)) toast.error(problem, { title: `${card.sideA} v ${card.sideB} was not sent` });
+  }
+}
