@@ -1,4 +1,5 @@
 import type { ItemKind } from '@bowls/domain/items';
+import { precompiled } from '../precompiled';
 import type { Db, Tables } from '../tables';
 
 export type ItemRow = Tables['items'];
@@ -45,8 +46,9 @@ export const itemHeads = (db: Db, kind: ItemKind) =>
     .where('items.deletedAt', 'is', null)
     .where('clubs.deletedAt', 'is', null);
 
-export const findItem = (db: Db, kind: ItemKind, id: string) =>
-  itemHeads(db, kind).select('items.draft').where('items.id', '=', id).executeTakeFirst();
+export const findItem = precompiled((db: Db, kind: ItemKind, id: string) =>
+  itemHeads(db, kind).select('items.draft').where('items.id', '=', id),
+);
 
 export const revisionsOf = async (db: Db, ids: string[]) =>
   ids.length === 0 ? [] : db.selectFrom('items').select(['id', 'revision']).where('id', 'in', ids).execute();
