@@ -22,7 +22,7 @@ export async function whenStale(part: string, sources: string[], build: (folder:
   const stamp = `${folder}.built-from`;
   if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
 
-  console.log(`Building the ${part}…`);
+  console.error(`Building the ${part}…`);
   for (const old of [stamp, folder]) rmSync(old, { recursive: true, force: true });
   await build(folder);
   writeFileSync(stamp, wanted);
