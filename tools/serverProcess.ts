@@ -9,15 +9,16 @@ import { fileURLToPath } from 'node:url';
 const BUILT_SERVER = fileURLToPath(new URL('../dist/server/cli.js', import.meta.url));
 
 /** Runs the built server on a free loopback port and a scratch folder, which `close` removes. */
-export async function serverProcess(settings: Record<string, string> = {}) {
+export async function serverProcess(settings: Record<string, string> = {}, program = BUILT_SERVER) {
   const scratch = mkdtempSync(join(tmpdir(), 'bowls-'));
   // Nothing is inherited and no .env file is in reach, so an operator's DATABASE_URL can never be written to by mistake.
   const env = { PORT: '0', DATA_DIR: scratch, RATE_LIMITS: 'off', ...settings };
-  let running = await launch(env, scratch);
+  let running = await launch(program, env, scratch);
   const { url } = running;
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
     if (running.child.kill(signal)) await once(running.child, 'exit');
+    return running.child.exitCode;
   }
 
   return {
@@ -29,7 +30,7 @@ export async function serverProcess(settings: Record<string, string> = {}) {
     stop,
     /** After `stop`: the same address and data again. */
     async start() {
-      running = await launch({ ...env, PORT: new URL(url).port }, scratch);
+      running = await launch(program, { ...env, PORT: new URL(url).port }, scratch);
     },
     async close() {
       await stop();
@@ -40,8 +41,8 @@ export async function serverProcess(settings: Record<string, string> = {}) {
 
 export type ServerProcess = Awaited<ReturnType<typeof serverProcess>>;
 
-async function launch(env: Record<string, string>, cwd: string) {
-  const child = spawn(process.execPath, [BUILT_SERVER], { env, cwd, stdio: ['ignore', 'pipe', 'inherit'] });
+async function launch(program: string, env: Record<string, string>, cwd: string) {
+  const child = spawn(process.execPath, [program], { env, cwd, stdio: ['ignore', 'pipe', 'inherit'] });
   const url = await new Promise<string>((started, failed) => {
     child.once('exit', (code) => failed(new Error(`The server stopped with code ${code}`)));
     child.stdout.setEncoding('utf8').on('data', (output: string) => {
@@ -54,8 +55,12 @@ async function launch(env: Record<string, string>, cwd: string) {
 }
 
 /** Runs one of the operator's commands to its end, with these settings and no others. */
-export async function runCommand(args: string[], env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, [BUILT_SERVER, ...args], { env, cwd: dirname(BUILT_SERVER) });
+export async function runCommand(
+  args: string[],
+  env: Record<string, string> = {},
+  cwd = dirname(BUILT_SERVER),
+) {
+  const child = spawn(process.execPath, [BUILT_SERVER, ...args], { env, cwd });
   child.stdin.end();
   const [stdout, stderr] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')]);
   return { code: child.exitCode, stdout, stderr };

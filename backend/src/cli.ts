@@ -6,6 +6,7 @@ import { appointAdmin } from './commands/appointAdmin';
 import { backup, restore } from './commands/backup';
 import { resetPassword } from './commands/resetPassword';
 import { serve } from './commands/serve';
+import { SETTING_NAMES } from './config';
 
 if (existsSync('.env')) process.loadEnvFile();
 
@@ -14,8 +15,8 @@ program
   .description(description)
   .version(version)
   .addHelpText(
-    'afterAll',
-    '\nSettings come from the environment, and from a .env file in the current folder.',
+    'after',
+    `\nSettings come from the environment, and from a .env file in the current folder:\n  ${SETTING_NAMES.join('\n  ')}`,
   );
 program.command('serve', { isDefault: true }).description('serve the API and the web app').action(serve);
 program

@@ -42,6 +42,8 @@ const settings = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 
+export const SETTING_NAMES = Object.keys(settings.shape);
+
 export type Config = z.infer<typeof settings>;
 
 /** `DATA_DIR` for a database that lasts only as long as the process. */

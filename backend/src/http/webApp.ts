@@ -18,7 +18,7 @@ export async function serveWebApp(app: FastifyInstance, root: string) {
     },
   });
   app.setNotFoundHandler((request, reply) =>
-    request.method === 'GET' && !/^\/(_expo|assets)\//.test(request.url)
+    ['GET', 'HEAD'].includes(request.method) && !/^\/(_expo|assets)\//.test(request.url)
       ? reply.sendFile('index.html')
       : reply.code(404).send({ code: 'not_found', message: 'There is nothing at that address.' }),
   );

@@ -3,16 +3,16 @@ import pg from 'pg';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function run(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+async function run(server: string, statement: string) {
+  const client = new pg.Client(server);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 /** An empty PostgreSQL database of its own, or no `url` when the tests are on SQLite. */
-export async function scratchDatabase() {
-  if (!POSTGRES_URL) return { url: undefined, drop: async () => {} };
+export async function scratchDatabase(server = POSTGRES_URL) {
+  if (!server) return { url: undefined, drop: async () => {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await run(`create database ${name}`);
-  return { url: new URL(name, POSTGRES_URL).href, drop: () => run(`drop database ${name} with (force)`) };
+  await run(server, `create database ${name}`);
+  return { url: new URL(name, server).href, drop: () => run(server, `drop database ${name} with (force)`) };
 }
