@@ -1,9 +1,10 @@
 import type { Club } from '@bowls/domain/clubs';
 import { type Setting, newMember } from '../tools/client';
 import { enterCompetitions } from './knockout';
+import { enterLeagues } from './leagues';
 import { enterScorecards } from './scorecards';
 
-const PARTS: ((setting: Setting) => Promise<unknown>)[] = [enterCompetitions, enterScorecards];
+const PARTS: ((setting: Setting) => Promise<unknown>)[] = [enterCompetitions, enterLeagues, enterScorecards];
 
 /** A made-up club with a season under way, entered through the API as its secretary would. */
 export async function enterDemoSeason(url: string): Promise<Setting> {

@@ -63,7 +63,7 @@ function printFixture(pdf: Pdf, top: number, fixture: Fixture, league: LeagueWit
   const name = (side: 'home' | 'away') =>
     ({ font: winner === side ? 'strong' : 'body', minSize: 7 }) as const;
   const score =
-    hasResult(fixture) && fixture.homeShots !== null ? `${fixture.homeShots} - ${fixture.awayShots}` : 'v';
+    hasResult(fixture) && fixture.homeShots !== null ? `${fixture.homeShots} – ${fixture.awayShots}` : 'v';
   printLine(pdf, fixture.home, left, y, 160, { ...name('home'), align: 'right' });
   printLine(pdf, score, left + 162, y, 56, { font: 'strong', align: 'center' });
   printLine(pdf, fixture.away, left + 220, y, 160, name('away'));

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS, field, readNameList } from '../common';
+import { LIMITS, Refusal, brokenRule, field, readNameList } from '../common';
 import { hasResult } from './results';
 import * as schema from './schemas';
 
@@ -39,16 +39,9 @@ export const typedTeams = z
   .transform((text) => readNameList(text).map(({ label }) => label))
   .pipe(z.array(schema.teamName).max(LIMITS.teams, `A league has at most ${LIMITS.teams} teams`));
 
-export const OUTCOMES = [
-  { value: 'score', label: 'Played, or still to play' },
-  { value: 'postponed', label: 'Postponed' },
-  { value: 'void', label: 'Void' },
-  { value: 'home', label: 'Home team conceded' },
-  { value: 'away', label: 'Away team conceded' },
-] as const;
-
 const resultForm = z.object({
-  outcome: z.enum(OUTCOMES.map(({ value }) => value)),
+  /** "score" is played or still to play, as the boxes say. A side's name means that it conceded. */
+  outcome: z.enum(['score', 'postponed', 'void', 'home', 'away']),
   homeShots: typed(schema.shots.nullable()),
   awayShots: typed(schema.shots.nullable()),
   homePoints: typed(schema.points.nullable()),
@@ -57,6 +50,17 @@ const resultForm = z.object({
 export type TypedResult = z.input<typeof resultForm>;
 
 export const resultsForm = z.object({ results: z.array(resultForm) });
+
+/** Runs a fixture's rules so that a refused figure is named as a box of the result at `path` in a form. */
+export function checkResultAt(path: string, rules: () => unknown) {
+  try {
+    rules();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const [name = ''] = Object.keys(error.details?.fields ?? {});
+    throw name in resultForm.shape ? brokenRule(error.code, error.message, `${path}.${name}`) : error;
+  }
+}
 
 export const fixtureForm = z.object({
   date: field.date,

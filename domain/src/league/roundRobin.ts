@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { brokenRule, field } from '../common';
 import { fixtureMatcher } from './fixtures';
 import { isStillToPlay } from './results';
 import type { FixtureDetails, League, RoundRobinPlan } from './schemas';
@@ -45,7 +44,6 @@ function roundDates(count: number, { firstDate, daysBetween, skipDates }: RoundR
     const date = lightFormat(addDays(first, step * daysBetween), 'yyyy-MM-dd');
     if (!skipDates.includes(date)) dates.push(date);
   }
-  if (!field.date.safeParse(dates.at(-1)).success) throw brokenRule('invalid', 'Start earlier', 'firstDate');
   return dates;
 }
 

@@ -50,7 +50,7 @@ export function sayWhenAndWhere({ date, time, venue }: FixtureDetails) {
   return `${sayWhen(date, time)}${venue ? `, at ${venue}` : ''}`;
 }
 
-/** The fact as a notice states it: "Oak beat Elm 20-11". */
+/** The fact as a notice states it: "Oak beat Elm 20–11". */
 export function sayFixture(fixture: FixtureDetails, { scoring }: Pick<League, 'scoring'>) {
   if (fixture.status === 'scheduled') return `${sayPairing(fixture)}, ${sayWhenAndWhere(fixture)}`;
   if (!hasResult(fixture)) return `${sayPairing(fixture)} on ${sayWhen(fixture.date)} is ${fixture.status}`;
@@ -60,7 +60,7 @@ export function sayFixture(fixture: FixtureDetails, { scoring }: Pick<League, 's
   const second = otherSide(first);
   function pair(figure: 'Shots' | 'Points') {
     const [ours, theirs] = [fixture[`${first}${figure}`], fixture[`${second}${figure}`]];
-    return ours === null || theirs === null ? '' : `${sayFigure(ours)}-${sayFigure(theirs)}`;
+    return ours === null || theirs === null ? '' : `${sayFigure(ours)}–${sayFigure(theirs)}`;
   }
   const points = scoring === 'entered' && pair('Points');
   return [
@@ -73,14 +73,14 @@ export function sayFixture(fixture: FixtureDetails, { scoring }: Pick<League, 's
     .join(' ');
 }
 
-/** What a fixture's line needs besides its teams and shots: "6.30pm · Top green", or "Points 4-2". */
+/** What a fixture's line needs besides its teams and shots: "6.30pm · Top green", or "Points 4–2". */
 export function sayFixtureNotes(fixture: FixtureDetails, { scoring }: Pick<League, 'scoring'>) {
   const { status, time, venue, concededBy, homePoints, awayPoints } = fixture;
   const points = scoring === 'entered' && homePoints !== null && awayPoints !== null;
   const notes = hasResult(fixture)
     ? [
         concededBy && `Conceded by ${fixture[concededBy]}`,
-        points && `Points ${sayFigure(homePoints)}-${sayFigure(awayPoints)}`,
+        points && `Points ${sayFigure(homePoints)}–${sayFigure(awayPoints)}`,
       ]
     : status === 'scheduled'
       ? [time && sayTime(time), venue]

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../common/Icon';
+import { Sheet } from '../common/Sheet';
+import { Tappable } from '../common/Tappable';
+import { Text } from '../common/Text';
+import { Choice, type ChoiceProps } from './Choice';
+import { Labelled, useBoxStyles } from './Labelled';
+
+type SheetProps = Pick<ChoiceProps<string>, 'label' | 'options' | 'value' | 'onChange'> & {
+  onClose: () => void;
+};
+
+/** A list to choose from, which closes once a choice is made. */
+export function ChoiceSheet({ onChange, onClose, ...choice }: SheetProps) {
+  function choose(value: string) {
+    onClose();
+    onChange(value);
+  }
+  return (
+    <Sheet title={choice.label} onClose={onClose}>
+      <Choice {...choice} hideLabel onChange={choose} />
+    </Sheet>
+  );
+}
+
+interface Props<Values extends FieldValues, Checked> extends Omit<
+  ChoiceProps<string>,
+  'value' | 'onChange' | 'error'
+> {
+  control: Control<Values, unknown, Checked>;
+  name: Path<Values>;
+}
+
+/** One of too many options to keep in view. */
+export function SelectField<Values extends FieldValues, Checked>({
+  control,
+  name,
+  options,
+  ...labels
+}: Props<Values, Checked>) {
+  const { box, faulty } = useBoxStyles();
+  const { field, fieldState } = useController({ control, name });
+  const [open, setOpen] = useState(false);
+  const chosen = options.find(({ value }) => value === field.value)?.label;
+  return (
+    <Labelled {...labels} error={fieldState.error?.message}>
+      <Tappable
+        aria-label={`${labels.label}: ${chosen ?? 'Choose'}`}
+        onPress={() => setOpen(true)}
+        style={[box, styles.face, fieldState.invalid && faulty]}
+      >
+        <Text color={chosen ? 'text' : 'quiet'} grow>
+          {chosen ?? 'Choose'}
+        </Text>
+        <Icon name="expand-more" />
+      </Tappable>
+      {open && (
+        <ChoiceSheet
+          label={labels.label}
+          options={options}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ face: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { sayDate, sayFullDate, sayTime } from '@bowls/domain/common';
+import { gameOfFixture, sayFixtureNotes } from '@bowls/domain/league';
+import { useIsAdmin } from '@/hooks/useClubs';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Freshness } from '../common/Loaded';
+import { Text } from '../common/Text';
+import { RemindButton } from '../reminders/RemindButton';
+import { Sides } from './FixtureCard';
+import { FixtureEditor } from './FixtureEditor';
+import { LeagueGate, type LeagueProps, LeagueScreen, Missing } from './LeagueGate';
+import { openTeam, useMyTeam } from './useMyTeam';
+
+/** Where notices and reminders lead: the facts for a bowler, and the editor for an admin. */
+export const FixturePage = () => <LeagueGate page={OneFixture} />;
+
+function OneFixture({ league, query }: LeagueProps) {
+  const { fixtureId } = useLocalSearchParams<{ fixtureId: string }>();
+  const fixture = league.fixtures.find(({ id }) => id === fixtureId);
+  const isAdmin = useIsAdmin(league.clubId);
+  const myTeam = useMyTeam(league);
+  // An editor outlives its fixture's deletion, so that what was typed does not vanish unexplained.
+  const [first] = useState(fixture);
+  const edited = fixture ?? first;
+
+  if (isAdmin && edited)
+    return <FixtureEditor key={fixtureId} league={league} query={query} fixture={edited} />;
+  if (!fixture) return <Missing league={league} thing="fixture" />;
+
+  const { date, time, venue, movedFrom } = fixture;
+  const game = gameOfFixture(league, fixture);
+  const notes = !game && sayFixtureNotes(fixture, league);
+  return (
+    <LeagueScreen league={league} title="Fixture" onRefresh={query.refetch}>
+      <Freshness query={query} />
+      <Card>
+        <Sides fixture={fixture} myTeam={myTeam} />
+        {notes ? (
+          <Text variant="strong" color="quiet">
+            {notes}
+          </Text>
+        ) : null}
+        {game && <RemindButton game={game} />}
+      </Card>
+      <Card flush>
+        <ListRow
+          icon="event"
+          title={`${sayFullDate(date)}${time ? `, ${sayTime(time)}` : ''}`}
+          detail={movedFrom ? `Moved from ${sayDate(movedFrom)}` : undefined}
+        />
+        {venue && <ListRow icon="place" title={venue} />}
+      </Card>
+      <Card flush>
+        <ListRow
+          icon="groups"
+          title={fixture.home}
+          detail="Home team"
+          onPress={() => openTeam(league, fixture.home)}
+        />
+        <ListRow
+          icon="groups"
+          title={fixture.away}
+          detail="Away team"
+          onPress={() => openTeam(league, fixture.away)}
+        />
+        <ListRow
+          icon="leaderboard"
+          title="League table"
+          onPress={() => router.dismissTo(`/leagues/${league.id}?view=table`)}
+        />
+      </Card>
+    </LeagueScreen>
+  );
+}

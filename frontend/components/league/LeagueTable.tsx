@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import {
+  Platform,
+  type StyleProp,
+  type TextStyle,
+  View,
+  type ViewStyle,
+  useWindowDimensions,
+} from 'react-native';
+import {
+  type League,
+  ORDER_RULE,
+  TABLE_COLUMNS,
+  leagueTable,
+  recentForm,
+  sayAdjustment,
+  sayPosition,
+  sayScheme,
+} from '@bowls/domain/league';
+import { Card } from '../common/Card';
+import { Column } from '../common/layout';
+import { Text } from '../common/Text';
+import { PAGE_WIDTH, radius, space, themed } from '../theme';
+import { TeamRow } from './TeamRow';
+import { openTeam, useMyTeam } from './useMyTeam';
+import { type TableLayout, useTableLayout } from './useTableLayout';
+
+export function LeagueTable({ league }: { league: League }) {
+  const styles = useStyles();
+  const [measured, setMeasured] = useState<number>();
+  const guess = Math.min(useWindowDimensions().width, PAGE_WIDTH) - 2 * space.lg;
+  const myTeam = useMyTeam(league);
+  const table = leagueTable(league);
+  const layout = useTableLayout(table, measured ?? guess);
+
+  return (
+    <Column onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}>
+      <Card flush>
+        <View role="table" aria-label="League table">
+          <Headings layout={layout} />
+          {table.map((row, index) => (
+            <TeamRow
+              key={row.team}
+              row={row}
+              layout={layout}
+              position={sayPosition(table, row)}
+              form={layout.isLine ? recentForm(league.fixtures, row.team) : []}
+              isMine={row.team === myTeam}
+              isAdjusted={league.adjustments.some(({ team }) => team === row.team)}
+              isLast={index === table.length - 1}
+              onPress={() => openTeam(league, row.team)}
+            />
+          ))}
+        </View>
+      </Card>
+      <Column gap="sm" style={styles.notes}>
+        {league.adjustments.map((row, index) => (
+          <Text key={index} variant="smallStrong">
+            * {sayAdjustment(row)}
+          </Text>
+        ))}
+        <Text variant="small" color="quiet">
+          {sayScheme(league)}. {ORDER_RULE}
+        </Text>
+        {!myTeam && (
+          <Text variant="small" color="quiet">
+            Tap a team to see its games, or to mark it as yours.
+          </Text>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+function Headings({ layout }: { layout: TableLayout }) {
+  const styles = useStyles();
+  const heading = (short: string, long: string, style?: StyleProp<TextStyle>) => (
+    <Text key={short} role="columnheader" aria-label={long} variant="smallStrong" color="quiet" style={style}>
+      {short}
+    </Text>
+  );
+  return (
+    <View role="row" style={[layout.row, styles.headings, layout.isWrapped && styles.unseen]}>
+      <View style={layout.position}>{heading('Pos', 'Position')}</View>
+      <View style={layout.middle}>
+        {heading('Team', 'Team', layout.isLine ? layout.name : styles.unseen)}
+        <View style={layout.figures}>
+          {TABLE_COLUMNS.map(({ short, long }, index) => heading(short, long, layout.figure[index]))}
+        </View>
+      </View>
+      <View style={layout.points}>{heading('Pts', 'Points')}</View>
+      {layout.isLine && <View style={layout.form}>{heading('Form', 'Recent form')}</View>}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  headings: {
+    alignItems: 'center',
+    paddingVertical: space.md,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+    ...(Platform.OS === 'web' && ({ position: 'sticky', top: 0, zIndex: 1 } as unknown as ViewStyle)),
+  },
+  /** Still read aloud. */
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden' },
+  notes: { paddingHorizontal: space.xs },
+}));

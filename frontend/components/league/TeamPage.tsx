@@ -1,0 +1,126 @@
+import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import {
+  type Fixture,
+  type League,
+  TABLE_COLUMNS,
+  gamesOf,
+  isStillToPlay,
+  leagueTable,
+  recentForm,
+  sayAdjustment,
+  sayFigure,
+  sayPosition,
+} from '@bowls/domain/league';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Column, Row } from '../common/layout';
+import { Freshness } from '../common/Loaded';
+import { Section } from '../common/Section';
+import { ShowMore } from '../common/ShowMore';
+import { Text } from '../common/Text';
+import { FixtureCard } from './FixtureCard';
+import { FormGuide } from './FormGuide';
+import { LeagueGate, type LeagueProps, LeagueScreen, Missing } from './LeagueGate';
+import { chooseMyTeam, useMyTeam } from './useMyTeam';
+
+export const TeamPage = () => <LeagueGate page={Team} />;
+
+function Team({ league, query }: LeagueProps) {
+  const { teamId } = useLocalSearchParams<{ teamId: string }>();
+  const myTeam = useMyTeam(league);
+  const table = leagueTable(league);
+  const name = league.roster.find(({ id }) => id === teamId)?.name;
+  const row = table.find(({ team }) => team === name);
+  if (!row) return <Missing league={league} thing="team" />;
+
+  const isMine = myTeam === name;
+  const games = gamesOf(league.fixtures, row.team);
+  const form = recentForm(games, row.team);
+  return (
+    <LeagueScreen league={league} title={row.team} onRefresh={query.refetch}>
+      <Freshness query={query} />
+      <Card>
+        <Row wrap>
+          <Figure large label="Position" value={`${sayPosition(table, row)} of ${table.length}`} />
+          <Figure large label="Points" value={sayFigure(row.points)} />
+        </Row>
+        {[TABLE_COLUMNS.slice(0, 4), TABLE_COLUMNS.slice(4)].map((columns, index) => (
+          <Row key={index} gap="sm" wrap>
+            {columns.map(({ long, say }) => (
+              <Figure key={long} label={long} value={say(row)} />
+            ))}
+          </Row>
+        ))}
+        {league.adjustments.map(
+          (adjustment, index) =>
+            adjustment.team === name && (
+              <Text key={index} variant="smallStrong" centred>
+                {sayAdjustment(adjustment)}
+              </Text>
+            ),
+        )}
+        {form.length > 0 && (
+          <Column gap="xs" style={styles.form}>
+            <FormGuide form={form} large />
+            <Text variant="small" color="quiet" centred>
+              Recent form, latest last
+            </Text>
+          </Column>
+        )}
+        <Button
+          kind={isMine ? 'tinted' : 'plain'}
+          icon={isMine ? 'star' : 'star-border'}
+          label={isMine ? 'This is my team' : 'Make this my team'}
+          aria-pressed={isMine}
+          onPress={() => chooseMyTeam(league, isMine ? undefined : teamId)}
+        />
+      </Card>
+      <Games title="Coming games" league={league} games={games.filter(isStillToPlay)} step={4} />
+      <Games
+        title="Results"
+        league={league}
+        games={games.filter((game) => !isStillToPlay(game)).reverse()}
+        step={20}
+      />
+    </LeagueScreen>
+  );
+}
+
+function Figure({ label, value, large }: { label: string; value: string; large?: boolean }) {
+  return (
+    <Column gap="none" accessible style={styles.figure}>
+      <Text variant={large ? 'score' : 'heading'} color={large ? 'green' : 'text'} centred>
+        {value}
+      </Text>
+      <Text variant="small" color="quiet" centred>
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+function Games({
+  title,
+  league,
+  games,
+  step,
+}: {
+  title: string;
+  league: League;
+  games: Fixture[];
+  step: number;
+}) {
+  return (
+    <Section title={title}>
+      {games.length === 0 && <Text color="quiet">None at present.</Text>}
+      <ShowMore items={games} step={step} noun="games">
+        {(shown) =>
+          shown.map((game) => <FixtureCard key={game.id} league={league} fixture={game} showDate />)
+        }
+      </ShowMore>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 }, form: { alignItems: 'center' } });
