@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { accountKey } from '@/lib/server';
 import { toast } from './toasts';
@@ -34,4 +35,14 @@ export function remember(name: string, value: unknown) {
     ? AsyncStorage.removeItem(key)
     : AsyncStorage.setItem(key, JSON.stringify(value))
   ).catch(() => toast.warning('This device is out of room, so that will be forgotten when the app closes.'));
+}
+
+/** Keeps one value the same in all of a browser's tabs, so that none saves over another's. */
+export function shareBetweenTabs(name: string) {
+  if (Platform.OS !== 'web') return;
+  window.addEventListener('storage', ({ key, newValue }) => {
+    const { prefix, values } = useStore.getState();
+    if (key === prefix + name)
+      useStore.setState({ values: { ...values, [name]: JSON.parse(newValue ?? 'null') } });
+  });
 }

@@ -9,10 +9,12 @@ interface Props {
   /** In the order played. */
   ends: readonly EndShots[];
   newestFirst?: boolean;
+  /** Shows only this many rows from the top. */
+  most?: number;
 }
 
 /** A game end by end: each side's shots, and its total so far. */
-export function EndsTable({ sideA, sideB, ends, newestFirst }: Props) {
+export function EndsTable({ sideA, sideB, ends, newestFirst, most }: Props) {
   const styles = useStyles();
   const rows = withRunningTotals(ends);
   if (newestFirst) rows.reverse();
@@ -27,7 +29,7 @@ export function EndsTable({ sideA, sideB, ends, newestFirst }: Props) {
         <Heading side={sideA} />
         <Heading side={sideB} />
       </View>
-      {rows.map(({ endNo, shotsA, shotsB, totalA, totalB }) => (
+      {rows.slice(0, most).map(({ endNo, shotsA, shotsB, totalA, totalB }) => (
         <View key={endNo} role="row" style={[styles.row, styles.ruled]}>
           <View role="rowheader" accessible aria-label={`End ${endNo}`} style={styles.end}>
             <Text color="quiet">{endNo}</Text>
