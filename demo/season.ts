@@ -1,10 +1,18 @@
 import type { Club } from '@bowls/domain/clubs';
 import { type Setting, newMember } from '../tools/client';
+import { enterFixtures } from './fixtures';
 import { enterCompetitions } from './knockout';
 import { enterLeagues } from './leagues';
+import { enterLiveEvents } from './live';
 import { enterScorecards } from './scorecards';
 
-const PARTS: ((setting: Setting) => Promise<unknown>)[] = [enterCompetitions, enterLeagues, enterScorecards];
+const PARTS: ((setting: Setting) => Promise<unknown>)[] = [
+  enterCompetitions,
+  enterLeagues,
+  enterFixtures,
+  enterLiveEvents,
+  enterScorecards,
+];
 
 /** A made-up club with a season under way, entered through the API as its secretary would. */
 export async function enterDemoSeason(url: string): Promise<Setting> {

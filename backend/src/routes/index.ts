@@ -3,12 +3,14 @@ import { associationRoutes } from './associations';
 import { authRoutes } from './auth';
 import { clubRoutes } from './clubs';
 import { eventRoutes } from './events';
+import { fixtureRoutes } from './fixtures';
 import { healthRoutes } from './health';
 import { itemRoutes } from './items';
 import { knockoutRoutes } from './knockout';
 import { knockoutFileRoutes } from './knockoutFiles';
 import { leagueFileRoutes } from './leagueFiles';
 import { leagueRoutes } from './leagues';
+import { liveRoutes } from './live';
 import { meRoutes } from './me';
 import { noticeRoutes } from './notices';
 import { noticeSettingsRoutes, unsubscribeRoutes } from './noticeSettings';
@@ -23,6 +25,8 @@ export const ROUTES: Record<string, Routes[]> = {
   Clubs: [clubRoutes, adminRoutes, associationRoutes],
   Competitions: [knockoutRoutes, knockoutFileRoutes],
   Leagues: [leagueRoutes, leagueFileRoutes],
+  'Fixture lists': [fixtureRoutes],
+  'Live events': [liveRoutes],
   Scorecards: [scorecardRoutes],
   Items: [itemRoutes],
   Notices: [noticeRoutes, noticeSettingsRoutes, unsubscribeRoutes, eventRoutes],

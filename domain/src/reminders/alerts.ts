@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { subMinutes } from 'date-fns/subMinutes';
-import { clubClock, clubInstant, sayDate, sayTime } from '../common';
+import { clubInstant, sayDate, sayTime } from '../common';
 import type { Game } from './game';
 
 const MORNING = '08:00';
@@ -15,10 +15,6 @@ export interface Alert {
   body: string;
   link: string;
 }
-
-/** A game with no time lasts all its day. */
-export const hasStarted = ({ date, time, timeZone }: Game, now: Date) =>
-  time ? clubInstant(date, time, timeZone) <= now : date < clubClock(now, timeZone).date;
 
 /** 8am on the Monday of the game's week, 8am on its day, and an hour before it: those still to come, in order. */
 export function alertsFor(game: Game, now: Date): Alert[] {

@@ -3,6 +3,7 @@ import * as core from './001-core';
 import * as knockout from './002-knockout';
 import * as league from './003-league';
 import * as notices from './004-notices';
+import * as fixturesLive from './005-fixtures-live';
 import * as scorecards from './006-scorecards';
 import * as accounts from './007-accounts';
 
@@ -12,6 +13,7 @@ export const migrations: Record<string, Migration> = {
   '002-knockout': knockout,
   '003-league': league,
   '004-notices': notices,
+  '005-fixtures-live': fixturesLive,
   '006-scorecards': scorecards,
   '007-accounts': accounts,
 };

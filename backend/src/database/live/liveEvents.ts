@@ -1,0 +1,52 @@
+import type { LiveEnd, LiveGame } from '@bowls/domain/live';
+import { itemHeads } from '../items/items';
+import type { Db } from '../tables';
+
+const liveHeads = (db: Db) =>
+  itemHeads(db, 'liveEvent')
+    .innerJoin('liveEvents', 'liveEvents.id', 'items.id')
+    .select(['items.name as title', 'liveEvents.status', 'items.createdAt as startedAt']);
+
+export const getLiveHead = (db: Db, id: string) =>
+  liveHeads(db).where('items.id', '=', id).executeTakeFirstOrThrow();
+
+export const liveEventsOf = (db: Db, clubId: string) =>
+  liveHeads(db).where('items.clubId', '=', clubId).orderBy('items.createdAt', 'desc').execute();
+
+export async function insertLiveEvent(db: Db, id: string, games: Omit<LiveGame, 'ends'>[]) {
+  await db.insertInto('liveEvents').values({ id, status: 'live' }).execute();
+  const rows = games.map((game, position) => ({ ...game, eventId: id, position }));
+  await db.insertInto('liveGames').values(rows).execute();
+}
+
+export const markEnded = (db: Db, id: string) =>
+  db.updateTable('liveEvents').set({ status: 'ended' }).where('id', '=', id).execute();
+
+export async function gamesOf(db: Db, eventId: string): Promise<LiveGame[]> {
+  const games = await db
+    .selectFrom('liveGames')
+    .select(['id', 'sideA', 'sideB'])
+    .where('eventId', '=', eventId)
+    .orderBy('position')
+    .execute();
+  const ends = await db
+    .selectFrom('liveEnds')
+    .innerJoin('liveGames', 'liveGames.id', 'liveEnds.gameId')
+    .selectAll('liveEnds')
+    .where('eventId', '=', eventId)
+    .orderBy('endNo')
+    .execute();
+  return games.map((game) => ({
+    ...game,
+    ends: ends.flatMap(({ gameId, ...end }) => (gameId === game.id ? [end] : [])),
+  }));
+}
+
+export const insertEnd = (db: Db, gameId: string, end: LiveEnd) =>
+  db
+    .insertInto('liveEnds')
+    .values({ ...end, gameId })
+    .execute();
+
+export const deleteEnd = (db: Db, gameId: string, endNo: number) =>
+  db.deleteFrom('liveEnds').where('gameId', '=', gameId).where('endNo', '=', endNo).execute();

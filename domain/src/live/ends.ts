@@ -1,0 +1,45 @@
+import { type EndShots, LIMITS, brokenRule, conflict, totalsOf } from '../common';
+import type { GameScore, LiveEnd, LiveEvent, LiveGame } from './schemas';
+
+export const scoreOf = ({ ends, ...sides }: LiveGame): GameScore => ({ ...sides, ...totalsOf(ends) });
+
+export function refuseIfEnded({ status }: Pick<LiveEvent, 'status'>) {
+  if (status === 'ended') throw conflict('event_ended', "This event has ended, so its scores can't change.");
+}
+
+export function refuseIfBlank({ shotsA, shotsB }: EndShots) {
+  if (shotsA + shotsB === 0) throw brokenRule('no_shots', 'Choose the shots for the side that scored.');
+}
+
+/** The same game comes back for an exact repeat of the last end, which is a retry. */
+export function withEnd(game: LiveGame, end: LiveEnd): LiveGame {
+  refuseIfBlank(end);
+  const last = game.ends.at(-1);
+  if (last?.endNo === end.endNo && sayShots(last) === sayShots(end)) return game;
+
+  const next = game.ends.length + 1;
+  if (end.endNo !== next) {
+    const fault = end.endNo < next ? 'has already been entered' : 'is out of turn';
+    throw conflict('out_of_turn', `End ${end.endNo} ${fault}. The next is end ${next}.`);
+  }
+  if (next > LIMITS.ends) throw brokenRule('too_many', `A game has at most ${LIMITS.ends} ends.`);
+  return { ...game, ends: [...game.ends, end] };
+}
+
+/** The end is named, so that a retry cannot take back a second one. */
+export function withoutEnd(game: LiveGame, endNo: number): LiveGame {
+  const last = game.ends.length;
+  if (endNo > last) return game;
+  if (endNo < last)
+    throw conflict('out_of_turn', `Only the last end can be undone, and that is now end ${last}.`);
+  return { ...game, ends: game.ends.slice(0, -1) };
+}
+
+/** "2–0" */
+export const sayShots = ({ shotsA, shotsB }: EndShots) => `${shotsA}–${shotsB}`;
+
+/** "A Smith 7–3 B Jones" */
+export function sayScore(game: LiveGame) {
+  const { totalA, totalB } = totalsOf(game.ends);
+  return `${game.sideA} ${totalA}–${totalB} ${game.sideB}`;
+}

@@ -1,0 +1,2 @@
+export * from './ends';
+export * from './schemas';
