@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Choice } from '../forms/Choice';
+import { RemindersLink } from '../reminders/RemindersLink';
 import { Screen } from '../shell/Screen';
 
 const APPEARANCES = [
@@ -36,6 +37,7 @@ export function SettingsPage() {
           detail="Find, follow or create a club"
           onPress={() => router.push('/clubs')}
         />
+        <RemindersLink />
       </Card>
       {club && isAdmin && <ClubSettings club={club} />}
       <Card>

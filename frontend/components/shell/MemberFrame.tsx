@@ -12,6 +12,7 @@ import { restoreRemembered } from '@/store/remembered';
 import { type Session, useSession } from '@/store/session';
 import { useNoticeAlerts } from '../notices/useNoticeAlerts';
 import { useCardQueue } from '../scorecards/useCardQueue';
+import { useReminderAlerts } from '../reminders/useReminderAlerts';
 import { useIsWide } from '../theme';
 import { Sidebar } from './Sidebar';
 
@@ -58,6 +59,7 @@ function Screens() {
   useLiveCache();
   useNoticeAlerts();
   useCardQueue();
+  useReminderAlerts();
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {useIsWide() && <Sidebar />}

@@ -1,9 +1,3 @@
-import { HomeTab } from '@/components/shell/HomeTab';
+import { lazyPage } from '@/components/shell/lazyPage';
 
-export default function Tab() {
-  return (
-    <HomeTab tab="fixtures" whenEmpty="Fixtures will appear here.">
-      {() => null}
-    </HomeTab>
-  );
-}
+export default lazyPage(async () => (await import('@/components/fixtures/FixturesTab')).FixturesTab);

@@ -1,9 +1,3 @@
-import { HomeTab } from '@/components/shell/HomeTab';
+import { lazyPage } from '@/components/shell/lazyPage';
 
-export default function Tab() {
-  return (
-    <HomeTab tab="live" whenEmpty="Live will appear here.">
-      {() => null}
-    </HomeTab>
-  );
-}
+export default lazyPage(async () => (await import('@/components/live/LiveTab')).LiveTab);

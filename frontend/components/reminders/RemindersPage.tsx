@@ -1,0 +1,79 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { sayWhen } from '@bowls/domain/common';
+import { type Game, stillToCome } from '@bowls/domain/reminders';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { appPath } from '@/lib/navigation';
+import { syncReminders } from '@/services/reminders/sync';
+import { usePermission } from '@/store/permission';
+import { removeReminder, useReminders } from '@/store/reminders';
+import { toast } from '@/store/toasts';
+import { Banner } from '../common/Banner';
+import { Button, IconButton } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
+import { Screen } from '../shell/Screen';
+import { silenceOf } from './silence';
+
+export function RemindersPage() {
+  const client = useQueryClient();
+  const online = useIsOnline();
+  const permission = usePermission();
+  const games = stillToCome(useReminders(), new Date());
+  return (
+    <Screen title="Reminders" parent="/fixtures" onRefresh={async () => online && syncReminders(client)}>
+      {Platform.OS === 'web' && (
+        <Banner tone="plain" message="In a browser, alerts show only while this app is open." />
+      )}
+      {games.length === 0 ? (
+        <EmptyState
+          icon="alarm"
+          title="No reminders set"
+          message="Tap Remind me on any tie or fixture that has a date."
+        >
+          <Button label="See fixtures" onPress={() => router.dismissTo('/fixtures')} />
+        </EmptyState>
+      ) : (
+        <>
+          <Banner tone="warning" message={silenceOf(permission)} />
+          <Card flush>
+            {games.map((game) => (
+              <ReminderRow key={game.id} game={game} />
+            ))}
+          </Card>
+          <Text color="quiet">
+            You are alerted at 8am on the Monday of the game’s week, at 8am on the day, and an hour before it
+            starts. If a game is moved, its alerts move with it.
+          </Text>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function ReminderRow({ game }: { game: Game }) {
+  const when = `${game.isDeadline ? 'Play by ' : ''}${sayWhen(game.date, game.time)}`;
+
+  function remove() {
+    removeReminder(game);
+    toast.good(`Reminder deleted: ${game.title}`);
+  }
+
+  return (
+    <ListRow
+      title={game.title}
+      detail={`${when}\n${game.detail}`}
+      onPress={() => router.push(appPath(game.link))}
+      trailing={
+        <IconButton
+          icon="delete-outline"
+          label={`Delete reminder: ${game.title}, ${when}`}
+          onPress={remove}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { Platform } from 'react-native';
+import type { Alert } from '@bowls/domain/reminders';
+import { loadNotifications, notifications } from './notifications';
+
+const PREFIX = 'reminder.';
+
+/** Alerts that the system shows at their time, whether or not the app is running. */
+export const alarms = {
+  /** iOS keeps 64 pending alerts for an app, and Android fails past 500 alarms. */
+  capacity: Platform.OS === 'ios' ? 64 : 400,
+
+  /** Replaces all that are pending. */
+  async set(alerts: Alert[]) {
+    const library = await loadNotifications();
+    if (!library) return;
+    const allowed = (await notifications.permission()) === 'granted' ? alerts : [];
+    const wanted = new Map(allowed.map((alert) => [PREFIX + alert.id, alert]));
+
+    for (const { identifier } of await library.getAllScheduledNotificationsAsync()) {
+      if (identifier.startsWith(PREFIX) && !wanted.has(identifier))
+        await library.cancelScheduledNotificationAsync(identifier);
+    }
+    // Those already pending are set again: their words may have changed, and Android still lists
+    // the alarms that it dropped when the app was force-stopped.
+    for (const [identifier, { at, title, body, link }] of wanted) {
+      await library.scheduleNotificationAsync({
+        identifier,
+        content: { title, body, sound: true, data: { link } },
+        trigger: { type: library.SchedulableTriggerInputTypes.DATE, date: at, channelId: 'reminders' },
+      });
+    }
+  },
+};

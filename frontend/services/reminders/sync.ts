@@ -1,0 +1,47 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { ItemHead, ItemKind } from '@bowls/domain/items';
+import { type Game, isLongGone } from '@bowls/domain/reminders';
+import { changeReminders, currentReminders } from '@/store/reminders';
+import { refusedAs } from '../failure';
+import { itemQuery } from '../items';
+
+type FindGame = (id: string) => Game | null;
+
+/** A sport's rules are fetched only by members who have a reminder that needs them. */
+const source =
+  <Item extends ItemHead>(kind: ItemKind, loadRule: () => Promise<(item: Item, id: string) => Game | null>) =>
+  async (client: QueryClient, itemId: string, afresh: boolean): Promise<FindGame> => {
+    const find = await loadRule();
+    const item = await client.fetchQuery({
+      ...itemQuery<Item>(kind, itemId),
+      ...(afresh && { staleTime: 0 }),
+    });
+    return (id) => find(item, id);
+  };
+
+const SOURCES = {
+  tie: source('competition', async () => (await import('@bowls/domain/knockout')).tieGame),
+  leagueFixture: source('league', async () => (await import('@bowls/domain/league')).leagueGame),
+  fixture: source('fixtureList', async () => (await import('@bowls/domain/fixtures')).fixtureGame),
+};
+
+/** Moves the reminders of one item's games, and drops those played, postponed or deleted. */
+export async function syncItem(client: QueryClient, itemId: string, { afresh = false } = {}) {
+  const type = currentReminders().find((game) => game.itemId === itemId)?.type;
+  if (!type) return;
+  // Only the server's own word that the item has gone cancels them. Any other failure waits for the next sync.
+  const find = await SOURCES[type](client, itemId, afresh).catch(
+    (error) => refusedAs(error, 'not_found') && (() => null),
+  );
+  if (!find) return;
+  changeReminders((games) =>
+    games
+      .flatMap((game) => (game.itemId === itemId ? (find(game.id) ?? []) : game))
+      .filter((game) => !isLongGone(game, new Date())),
+  );
+}
+
+export const itemsOf = (games: Game[]) => [...new Set(games.map(({ itemId }) => itemId))];
+
+export const syncReminders = (client: QueryClient) =>
+  Promise.all(itemsOf(currentReminders()).map((itemId) => syncItem(client, itemId, { afresh: true })));
