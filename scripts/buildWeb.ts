@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { deferSharedScript } from './deferSharedScript';
+import { buildServiceWorker } from './serviceWorker';
 
 const COMPRESSIBLE = /\.(js|css|html|ttf|json|svg)$/;
 
@@ -14,6 +15,7 @@ export async function buildWeb(folder: string) {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   await deferSharedScript(join(folder, 'index.html'));
+  await buildServiceWorker(folder);
   const files = (await readdir(folder, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map((file) => precompress(join(folder, file))));
 }

@@ -12,6 +12,8 @@ export async function listen(member: Client, lastEventId?: string) {
   const stream = {
     notices: [] as Notice[],
     changes: [] as Change[],
+    /** The name of every event, in order. */
+    events: [] as string[],
     lastEventId,
     ended: false,
     watch: (...topics: string[]) => member.put(`/events/${id}/topics`, { topics }),
@@ -22,6 +24,7 @@ export async function listen(member: Client, lastEventId?: string) {
     const parser = createParser({
       onEvent({ event, data, id: eventId }) {
         stream.lastEventId = eventId ?? stream.lastEventId;
+        stream.events.push(event ?? '');
         if (event === 'ready') ready();
         if (event === 'notice') stream.notices.push(JSON.parse(data));
         if (event === 'change') stream.changes.push(JSON.parse(data));

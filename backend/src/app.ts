@@ -5,6 +5,7 @@ import { api } from './http/api';
 import { answerError } from './http/errors';
 import { protect } from './http/protect';
 import { serveWebApp } from './http/webApp';
+import { keepSendingDigests } from './mail/digests';
 import { openContext } from './openContext';
 
 interface Options {
@@ -27,6 +28,7 @@ export async function buildApp(config: Config, { webRoot, now, prepare }: Option
   });
   const { context, close } = await openContext(config, app.log, now);
   app.addHook('onClose', close);
+  if (config.SMTP_URL) app.addHook('onClose', keepSendingDigests(context));
 
   await prepare?.(app);
   app.setErrorHandler(answerError);

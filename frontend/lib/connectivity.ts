@@ -19,3 +19,9 @@ export function watchConnectivity() {
     return () => listener.remove();
   });
 }
+
+/** Calls back when this copy of the app may stay connected while out of sight. Returns a function that gives way. */
+export function awaitTurnToListen(onTurn: () => void) {
+  onTurn();
+  return () => {};
+}

@@ -8,6 +8,8 @@ export interface Toast {
   message: string;
   title?: string;
   link?: Href;
+  /** Called when the link is followed. */
+  onOpen?: () => void;
 }
 
 const MOST_SHOWN = 3;
@@ -15,7 +17,7 @@ let lastId = 0;
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
-const show = (tone: Tone) => (message: string, more?: Pick<Toast, 'title' | 'link'>) =>
+const show = (tone: Tone) => (message: string, more?: Pick<Toast, 'title' | 'link' | 'onOpen'>) =>
   useToasts.setState(({ toasts }) => {
     // Each confirmation replaces the last, so that a run of saves does not bury the screen.
     const kept = toasts.filter((old) => !(tone === 'good' && old.tone === 'good'));
@@ -31,3 +33,7 @@ export const toast = {
 
 export const dismissToast = (id: number) =>
   useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((shown) => shown.id !== id) }));
+
+/** One member's news is not left on show for the next. */
+export const dismissNoticeToasts = () =>
+  useToasts.setState(({ toasts }) => ({ toasts: toasts.filter(({ link }) => !link) }));

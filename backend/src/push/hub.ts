@@ -1,26 +1,27 @@
-import { clubTopic, itemTopic } from '@bowls/domain/notices';
 import type { Context } from '../context';
 import { findSession } from '../database/accounts/sessions';
-import { revisionsOf } from '../database/items/items';
 import { type NoticeRow, lastNoticeId, noticesFor } from '../database/notices/notices';
-import { hearingOf } from '../database/notices/subscriptions';
-import { noticeOf } from '../services/notices/list';
+import { type Reader, asSeenBy, isMuted, noticeOf, readerOf } from '../services/notices/reader';
 import type { Signal, SignalListener } from './signals';
-import { HEARTBEAT, type Stream, frameOf } from './stream';
+import { type Stream, frameOf, noticeFrame } from './stream';
 import { TopicIndex } from './topicIndex';
+import { Watchers } from './watchers';
 
-const HEARTBEAT_MS = 20_000;
-const REPLAY_PAGE = 200;
-
-const noticeFrame = (row: NoticeRow) => frameOf({ event: 'notice', data: noticeOf(row, false) }, row.id);
+export const HEARTBEAT_MS = 20_000;
+// A page of the longest notices stays under what a stream may leave unsent.
+const REPLAY_PAGE = 100;
+const MAX_STREAMS_A_MEMBER = 20;
 
 /** Hands this process's open streams what the bus brings. Each frame is built once, however many listen. */
 export class Hub implements SignalListener {
   private readonly streams = new Set<Stream>();
   private readonly byUser = new TopicIndex<Stream>();
   private readonly hearing = new TopicIndex<Stream>();
-  private readonly watching = new TopicIndex<Stream>();
-  private readonly heartbeat = setInterval(() => sendAll(this.streams, HEARTBEAT), HEARTBEAT_MS).unref();
+  private readonly watchers = new Watchers();
+  private readonly heartbeat = setInterval(
+    () => this.streams.forEach((stream) => stream.beat()),
+    HEARTBEAT_MS,
+  ).unref();
   private lastHeard = 0;
 
   constructor(private readonly context: Context) {}
@@ -28,14 +29,18 @@ export class Hub implements SignalListener {
   async add(stream: Stream) {
     this.streams.add(stream);
     this.byUser.set(stream, [stream.caller.id]);
+    // The oldest gives way, since it is the likeliest to be a phone that has left its signal behind.
+    if (this.context.config.RATE_LIMITS === 'on')
+      for (const old of [...this.byUser.on(stream.caller.id)].slice(0, -MAX_STREAMS_A_MEMBER)) old.end();
     await this.catchUp(stream);
     // The id gives an app that has heard nothing yet a place to resume from.
-    stream.send(frameOf({ event: 'ready', data: {} }, stream.cursor));
+    stream.send(frameOf({ event: 'ready', data: { upTo: String(stream.cursor) } }, stream.cursor));
   }
 
   remove(stream: Stream) {
     this.streams.delete(stream);
-    for (const index of [this.byUser, this.hearing, this.watching]) index.set(stream, []);
+    for (const index of [this.byUser, this.hearing]) index.set(stream, []);
+    this.watchers.remove(stream);
   }
 
   onSignal(signal: Signal) {
@@ -43,29 +48,30 @@ export class Hub implements SignalListener {
       case 'notice':
         return this.deliver(signal.notice);
       case 'change':
-        return sendAll(
-          this.watching.on(itemTopic(signal.change.id)),
-          frameOf({ event: 'change', data: signal.change }),
-        );
-      case 'list': {
-        const { clubId, list } = signal;
-        return sendAll(
-          this.watching.on(clubTopic(clubId)),
-          frameOf({ event: 'list', data: { clubId, list } }),
-        );
-      }
+        return this.watchers.itemChanged(signal.change);
+      case 'list':
+        return this.watchers.listChanged(signal.clubId, signal.list);
+      case 'read':
+        return this.byUser
+          .on(signal.userId)
+          .forEach((stream) => stream.send(frameOf({ event: 'read', data: {} })));
       case 'account':
         return this.refresh(this.byUser.on(signal.userId));
       case 'audience':
+        // Nobody knows yet what a stream that is catching up will hear.
+        for (const stream of this.streams) if (!stream.reader) stream.outdated = true;
         return this.refresh(this.hearing.on(signal.topic));
       case 'watch':
         for (const stream of this.byUser.on(signal.userId)) {
-          if (stream.id === signal.streamId) this.watch(stream, signal.topics).catch(() => stream.end());
+          if (stream.id === signal.streamId)
+            this.watchers.watch(this.context.db, stream, signal.topics).catch(() => stream.end());
         }
     }
   }
 
   onGap() {
+    // The database may come back as an older copy of itself.
+    this.lastHeard = 0;
     for (const stream of this.streams) stream.end();
   }
 
@@ -74,13 +80,15 @@ export class Hub implements SignalListener {
     this.onGap();
   }
 
-  private deliver(notice: NoticeRow) {
-    this.lastHeard = notice.id;
-    const frame = noticeFrame(notice);
-    for (const stream of this.hearing.on(notice.topic)) {
-      if (!stream.live || notice.id <= stream.cursor || stream.caller.id === notice.authorId) continue;
-      stream.cursor = notice.id;
-      stream.send(frame);
+  private deliver(row: NoticeRow) {
+    this.lastHeard = row.id;
+    const notice = noticeOf(row, false);
+    const [alerting, quiet] = [noticeFrame(notice, true), noticeFrame(notice, false)];
+    for (const stream of this.hearing.on(row.topic)) {
+      const { reader } = stream;
+      if (!reader || row.id <= stream.cursor || reader.id === row.authorId || isMuted(reader, row)) continue;
+      stream.cursor = row.id;
+      stream.send(reader.pushOptIn ? alerting : quiet);
     }
   }
 
@@ -88,7 +96,7 @@ export class Hub implements SignalListener {
     for (const stream of streams) {
       stream.outdated = true;
       stream.send(frameOf({ event: 'account', data: {} }));
-      if (!stream.live) continue;
+      if (!stream.reader) continue;
       stream.cursor = Math.max(stream.cursor, this.lastHeard);
       void this.catchUp(stream);
     }
@@ -97,41 +105,35 @@ export class Hub implements SignalListener {
   /** Reads from the database until nothing was saved meanwhile, so the switch to live leaves no gap. */
   private async catchUp(stream: Stream) {
     const { db, log } = this.context;
-    stream.live = false;
+    stream.reader = undefined;
     try {
-      do {
+      while (stream.open && !stream.reader) {
         stream.outdated = false;
-        if (!(await findSession(db, stream.caller.tokenHash))) return stream.end();
+        // Before the follows are read, or the cursor could pass a notice of a club followed in between.
         const upTo = await lastNoticeId(db);
-        const hearing = await hearingOf(db, stream.caller.id);
-        while (stream.open && stream.cursor < upTo) {
-          const range = { after: stream.cursor, upTo, order: 'asc', limit: REPLAY_PAGE } as const;
-          const missed = await noticesFor(db, stream.caller.id, hearing, range);
-          for (const notice of missed) stream.send(noticeFrame(notice));
-          stream.cursor = missed[REPLAY_PAGE - 1]?.id ?? upTo;
-          if (stream.cursor < upTo) await stream.flushed();
-        }
+        if (!(await findSession(db, stream.caller.tokenHash))) return stream.end();
+        const reader = await readerOf(db, stream.caller.id);
+        await this.replay(stream, reader, upTo);
         if (!stream.open) return;
-        this.hearing.set(stream, [...hearing.keys()]);
-      } while (stream.outdated || stream.cursor < this.lastHeard);
-      stream.live = true;
+        this.hearing.set(stream, [...reader.hearing.keys()]);
+        if (!stream.outdated && stream.cursor >= this.lastHeard) stream.reader = reader;
+      }
     } catch (error) {
-      log.warn(error, 'A stream could not catch up');
+      if (stream.open) log.warn(error, 'A stream could not catch up');
       stream.end();
     }
   }
 
-  /** Each item's revision is sent at once, which shows the app anything saved since it fetched its copy. */
-  private async watch(stream: Stream, topics: string[]) {
-    this.watching.set(stream, topics);
-    const ids = topics
-      .filter((topic) => topic.startsWith(itemTopic('')))
-      .map((topic) => topic.split(':')[1] ?? '');
-    for (const data of await revisionsOf(this.context.db, ids))
-      stream.send(frameOf({ event: 'change', data }));
+  private async replay(stream: Stream, reader: Reader, upTo: number) {
+    const { db } = this.context;
+    while (stream.open && stream.cursor < upTo) {
+      const range = { after: stream.cursor, upTo, order: 'asc', limit: REPLAY_PAGE } as const;
+      const rows = await noticesFor(db, reader.id, reader.hearing, range);
+      const wanted = rows.filter((row) => !isMuted(reader, row));
+      for (const notice of await asSeenBy(db, reader, wanted))
+        stream.send(noticeFrame(notice, reader.pushOptIn));
+      stream.cursor = rows[REPLAY_PAGE - 1]?.id ?? upTo;
+      if (stream.cursor < upTo) await stream.flushed();
+    }
   }
-}
-
-function sendAll(streams: Iterable<Stream>, frame: Buffer) {
-  for (const stream of streams) stream.send(frame);
 }

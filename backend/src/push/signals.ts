@@ -9,6 +9,7 @@ export type Signal =
   | { type: 'list'; clubId: string; list: string }
   /** A member's follows, rights, settings or sign-ins have changed. */
   | { type: 'account'; userId: string }
+  | { type: 'read'; userId: string }
   /** Something has changed for everyone who hears a topic. */
   | { type: 'audience'; topic: string }
   | { type: 'watch'; userId: string; streamId: string; topics: string[] };

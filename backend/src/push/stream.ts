@@ -1,21 +1,26 @@
 import type { ServerResponse } from 'node:http';
-import type { PushMessage } from '@bowls/domain/notices';
+import type { Notice, PushMessage } from '@bowls/domain/notices';
 import type { Caller } from '../context';
+import type { Reader } from '../services/notices/reader';
 
 // A listener this far behind has stopped reading. It is dropped, and replays when it comes back.
 const MAX_UNSENT_BYTES = 512 * 1024;
 
-export const frameOf = ({ event, data }: PushMessage, id?: number) =>
+export const frameOf = ({ event, data }: PushMessage, id?: number | string) =>
   Buffer.from(`event: ${event}\n${id === undefined ? '' : `id: ${id}\n`}data: ${JSON.stringify(data)}\n\n`);
 
-export const HEARTBEAT = Buffer.from(': still here\n\n');
+export const noticeFrame = (data: Notice, pushOptIn: boolean) =>
+  frameOf({ event: pushOptIn ? 'notice' : 'listed', data }, data.id);
+
+const HEARTBEAT = Buffer.from(': still here\n\n');
 
 /** One app's open connection. */
 export class Stream {
-  /** While false, notices are left to the catch-up that is reading them from the database. */
-  live = false;
+  /** Unset while notices are left to the catch-up that is reading them from the database. */
+  reader?: Reader;
   /** The member's account changed while a catch-up was reading it. */
   outdated = false;
+  private isBeatWaiting = false;
 
   constructor(
     readonly id: string | undefined,
@@ -29,19 +34,27 @@ export class Stream {
     return !this.response.destroyed && !this.response.writableEnded;
   }
 
-  send(frame: Buffer) {
-    if (!this.open) return;
+  send(frame: Buffer, sent?: () => void) {
     if (this.response.writableLength > MAX_UNSENT_BYTES) this.response.destroy();
-    else this.response.write(frame);
+    if (this.open) this.response.write(frame, sent);
+    else sent?.();
+  }
+
+  /** A listener that has not taken the last heartbeat by the next is dropped, however little it owes. */
+  beat() {
+    if (this.isBeatWaiting) this.response.destroy();
+    this.isBeatWaiting = true;
+    this.send(HEARTBEAT, () => (this.isBeatWaiting = false));
   }
 
   /** Resolves when what was sent has left, so that a long replay goes at the reader's pace. */
   flushed() {
-    return new Promise((done) => this.response.write(HEARTBEAT, done));
+    return new Promise<void>((done) => this.send(HEARTBEAT, () => done()));
   }
 
+  /** Does not wait for a listener to take what it owes: it will ask again. */
   end() {
-    if (this.response.writableNeedDrain) this.response.destroy();
-    else this.response.end();
+    this.response.end();
+    this.response.destroy();
   }
 }

@@ -63,7 +63,7 @@ test('a member is told when the mail server will not take their code', async () 
 });
 
 test('codes cannot be used to flood an inbox', async ({ onTestFinished }) => {
-  const limited = await startServer({ SMTP_URL: post.url, RATE_LIMITS: 'on' });
+  const limited = await startServer({ SMTP_URL: post.url, RATE_LIMITS: 'on', LOG_LEVEL: 'silent' });
   onTestFinished(limited.close);
   const member = await newMember(limited.url);
   for (let sent = 0; sent < 5; sent++) await askForCode(member);

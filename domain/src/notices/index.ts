@@ -1,2 +1,4 @@
+export * from './alerts';
+export * from './byDay';
 export * from './schemas';
 export * from './settings';

@@ -15,6 +15,17 @@ export type Notice = z.infer<typeof notice>;
 
 export const noticeId = z.string().regex(/^\d{1,9}$/, 'That is not a notice id');
 
+/** Counting stops here, and the bell then says "99+". */
+export const MOST_COUNTED = 100;
+
+export const unreadNotices = z.object({
+  count: z.int().describe(`At most ${MOST_COUNTED}`),
+  newest: z.array(notice).describe('The last few, newest first'),
+  upTo: z.string().describe('The last notice saved when the count was made'),
+  pushOptIn: z.boolean(),
+});
+export type UnreadNotices = z.infer<typeof unreadNotices>;
+
 export const clubTopic = (id: string) => `club:${id}`;
 export const liveTopic = (id: string) => `live:${id}`;
 export const itemTopic = (id: string) => `item:${id}`;
@@ -29,8 +40,15 @@ export const streamQuery = z.object({ stream: field.id.optional() });
 
 /** What the event stream carries, by event name. */
 export type PushMessage =
-  | { event: 'ready'; data: Record<string, never> }
+  /** Everything missed has been sent, and what follows is new. */
+  | { event: 'ready'; data: { upTo: string } }
+  /** Said by the app's own channel when it keeps failing to connect. */
+  | { event: 'lost'; data: Record<string, never> }
   | { event: 'notice'; data: Notice }
+  /** In place of `notice` for a member who has turned notifications off. */
+  | { event: 'listed'; data: Notice }
+  /** The member has marked notices as read, on any device. */
+  | { event: 'read'; data: Record<string, never> }
   | { event: 'change'; data: Change }
   /** One of a club's lists is out of date; `list` is its last path segment, such as "leagues". */
   | { event: 'list'; data: { clubId: string; list: string } }

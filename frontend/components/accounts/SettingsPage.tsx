@@ -32,6 +32,12 @@ export function SettingsPage() {
           onPress={() => router.push('/settings/account')}
         />
         <ListRow
+          icon="notifications"
+          title="Notifications"
+          detail="How you are told, and what you mute"
+          onPress={() => router.push('/settings/notifications')}
+        />
+        <ListRow
           icon="groups"
           title="Clubs"
           detail="Find, follow or create a club"

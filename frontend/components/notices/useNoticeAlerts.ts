@@ -1,9 +1,89 @@
-import { usePushMessages } from '@/hooks/usePush';
+import { type QueryClient, focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { use, useEffect } from 'react';
+import { noticeId } from '@bowls/domain/notices';
+import { PushContext, usePushMessages } from '@/hooks/usePush';
+import { collectInBackground } from '@/lib/backgroundTask';
 import { appPath } from '@/lib/navigation';
-import { toast } from '@/store/toasts';
+import { notifications } from '@/lib/notifications';
+import {
+  NOTICE_LIST_KEY,
+  countNotice,
+  markRead,
+  markShown,
+  refreshNotices,
+  unreadQuery,
+} from '@/services/notices';
+import { noticeTeller } from '@/services/push/teller';
+import { checkPermission, usePermission } from '@/store/permission';
+import { useUserId } from '@/store/session';
+import { dismissNoticeToasts, toast } from '@/store/toasts';
+import { settingsQuery } from './useNoticeSettings';
 
+/** All that a signed-in app does about notices, whichever screen is open. */
 export function useNoticeAlerts() {
+  useLiveCount();
+  useTelling();
+  useSystemNotifications();
+}
+
+function useLiveCount() {
+  const client = useQueryClient();
+  useQuery({ ...unreadQuery, notifyOnChangeProps: [] });
   usePushMessages(({ event, data }) => {
-    if (event === 'notice') toast.plain(data.body, { title: data.title, link: appPath(data.link) });
+    if (event === 'read' || event === 'account') void refreshNotices(client);
+    if (event !== 'notice' && event !== 'listed') return;
+    void countNotice(client, data);
+    void client.invalidateQueries({ queryKey: NOTICE_LIST_KEY });
   });
+}
+
+function useTelling() {
+  const client = useQueryClient();
+  const channel = use(PushContext);
+  const userId = useUserId();
+  useQuery({ ...settingsQuery, notifyOnChangeProps: [] });
+
+  useEffect(() => {
+    const teller = noticeTeller(userId, (alerts, upTo) => {
+      for (const { id, title, body, link } of alerts)
+        toast.plain(body, { title, link: appPath(link), onOpen: () => markOpened(client, id) });
+      if (client.getQueryData(settingsQuery.queryKey)?.emailOptIn) void markShown(upTo);
+    });
+    const listeners = [
+      channel.onMessage(teller.hear),
+      focusManager.subscribe(teller.tell),
+      dismissNoticeToasts,
+    ];
+    return () => listeners.forEach((stop) => stop());
+  }, [channel, client, userId]);
+}
+
+function useSystemNotifications() {
+  const client = useQueryClient();
+  const isAllowed = usePermission() === 'granted';
+
+  useEffect(() => {
+    void checkPermission();
+    // The member may have been to the system's settings.
+    return focusManager.subscribe(checkPermission);
+  }, []);
+
+  useEffect(() => {
+    if (isAllowed) void collectInBackground();
+  }, [isAllowed]);
+
+  useEffect(
+    () =>
+      notifications.onTap(({ id, link }) => {
+        router.navigate(appPath(link));
+        markOpened(client, id);
+      }),
+    [client],
+  );
+}
+
+/** A summary or a reminder is no one notice. */
+function markOpened(client: QueryClient, alertId: string) {
+  if (noticeId.safeParse(alertId).success) void markRead(client, alertId);
 }

@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Loaded } from '../common/Loaded';
 import { Bell } from '../notices/Bell';
+import { HomeBanner } from '../notices/HomeBanner';
 import { useIsWide } from '../theme';
 import { BandButton } from './BandButton';
 import { ClubGate } from './ClubGate';
@@ -60,6 +61,7 @@ function ClubTab<Summary>({
         </>
       }
     >
+      <HomeBanner />
       {isAdmin && create && (
         <Button
           icon="add"

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useLiveCache } from '@/hooks/useLiveCache';
 import { PushContext } from '@/hooks/usePush';
+import { useServiceWorker } from '@/lib/serviceWorker';
 import { keepCopies } from '@/services/keptCopies';
 import { streamChannel } from '@/services/push/streamChannel';
 import { newQueryClient } from '@/services/queryClient';
@@ -36,7 +37,7 @@ function ToSignIn() {
 
 function Account({ token, userId }: Session) {
   const [client] = useState(newQueryClient);
-  const [channel] = useState(() => streamChannel(token));
+  const [channel] = useState(() => streamChannel({ token, userId }));
   const [restored, setRestored] = useState(false);
 
   useEffect(() => {
@@ -58,6 +59,7 @@ function Account({ token, userId }: Session) {
 function Screens() {
   useLiveCache();
   useNoticeAlerts();
+  useServiceWorker();
   useCardQueue();
   useReminderAlerts();
   return (

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
@@ -90,6 +91,8 @@ export function Screen({
 export function useRefreshControl(onRefresh: ScreenProps['onRefresh']) {
   const [refreshing, setRefreshing] = useState(false);
   function refresh() {
+    // Offline, a query waits for a network, and the spinner would turn until then.
+    if (!onlineManager.isOnline()) return;
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
   }

@@ -23,7 +23,7 @@ export function Toasts() {
   );
 }
 
-function ToastCard({ id, tone, title, message, link }: Toast) {
+function ToastCard({ id, tone, title, message, link, onOpen }: Toast) {
   const styles = useStyles();
   const colors = useColors();
   const { ink, icon } = TONES[tone];
@@ -37,6 +37,7 @@ function ToastCard({ id, tone, title, message, link }: Toast) {
 
   function open() {
     dismissToast(id);
+    onOpen?.();
     if (link) router.navigate(link);
   }
 

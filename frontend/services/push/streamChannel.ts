@@ -1,95 +1,98 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { createParser } from 'eventsource-parser';
-import { fetch } from 'expo/fetch';
 import { MAX_WATCHED_TOPICS, type PushMessage } from '@bowls/domain/notices';
-import { newId } from '@/lib/ids';
-import { SERVER_URL } from '@/lib/server';
+import { awaitTurnToListen } from '@/lib/connectivity';
+import { takingTurns } from '@/lib/inTurn';
+import type { Session } from '@/store/session';
 import { api } from '../api';
 import { type PushChannel, emitterChannel } from './channel';
+import { type Connection, openConnection } from './connection';
+import { readTold, resetTold } from './toldMark';
 
-// The server sends a heartbeat every 20 seconds, so a longer silence is a dead connection.
-const SILENCE_MS = 45_000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
+/** A connection that fails sooner than this does not reset the back-off. */
+const SETTLED_MS = 10_000;
+const FAILURES_WHEN_LOST = 3;
 
 /** One connection to the server's event stream, resumed from the last notice whenever it drops. */
-export function streamChannel(token: string): PushChannel {
+export function streamChannel({ token, userId }: Session): PushChannel {
   const emitter = emitterChannel(sendTopics);
+  let connection: Connection | undefined;
+  let readyAt: number | undefined;
   let lastEventId: string | undefined;
-  let failures = 0;
-  let open: { id: string; drop: () => void } | undefined;
-  let sending = Promise.resolve();
+  const inTurn = takingTurns();
+  /** Missed notices are handed on together, so that many can be told as one. */
+  const missed: PushMessage[] = [];
 
   // One at a time, so that an older list cannot overtake a newer.
   function sendTopics() {
-    sending = sending.then(async () => {
+    void inTurn(async () => {
       const topics = emitter.topics().slice(-MAX_WATCHED_TOPICS);
-      if (open) await api.put(`/events/${open.id}/topics`, { topics }).catch(open.drop);
+      if (connection && readyAt)
+        await api.put(`/events/${connection.id}/topics`, { topics }).catch(connection.drop);
     });
   }
 
-  async function read(connection: AbortController) {
-    const id = newId();
-    const drop = () => connection.abort();
-    let watchdog = setTimeout(drop, SILENCE_MS);
-    const parser = createParser({
-      onEvent({ event, data, id: eventId }) {
-        lastEventId = eventId ?? lastEventId;
-        if (event === 'ready') {
-          open = { id, drop };
-          failures = 0;
-          sendTopics();
-        }
-        emitter.emit({ event, data: JSON.parse(data) } as PushMessage);
-      },
-    });
-    try {
-      const response = await fetch(`${SERVER_URL}/api/events?stream=${id}`, {
-        headers: { Authorization: `Bearer ${token}`, ...(lastEventId && { 'Last-Event-ID': lastEventId }) },
-        signal: connection.signal,
-      });
-      // An ordinary call then meets the 401 too, and signs the member out.
-      if (response.status === 401) emitter.emit({ event: 'account', data: {} });
-      if (!response.ok || !response.body) return;
-      const reader = response.body.getReader();
-      const decoder = new TextDecoder();
-      for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-        clearTimeout(watchdog);
-        watchdog = setTimeout(drop, SILENCE_MS);
-        parser.feed(decoder.decode(chunk.value, { stream: true }));
-      }
-    } finally {
-      clearTimeout(watchdog);
-      if (open?.id === id) open = undefined;
-      drop();
+  function onMessage(message: PushMessage, eventId: string | undefined) {
+    if (message.event === 'ready') {
+      // The server has gone back to a backup, and will use some numbers again.
+      if (Number(eventId) < Number(lastEventId)) void resetTold(userId, message.data.upTo);
+      readyAt = Date.now();
+      if (emitter.topics().length > 0) sendTopics();
+      missed.splice(0).forEach(emitter.emit);
     }
+    lastEventId = eventId ?? lastEventId;
+    if (eventId && !readyAt) missed.push(message);
+    else emitter.emit(message);
   }
 
   function register() {
-    let connection: AbortController | undefined;
     let retry: ReturnType<typeof setTimeout> | undefined;
+    let failures = 0;
+    let hasTurn = false;
+    let running = false;
     let stopped = false;
 
+    const isWanted = () => running && onlineManager.isOnline() && (hasTurn || focusManager.isFocused());
+
     async function connect() {
-      if (connection || stopped || !onlineManager.isOnline()) return;
       clearTimeout(retry);
-      connection = new AbortController();
-      await read(connection).catch(() => {});
-      connection = undefined;
+      if (connection || !isWanted()) return;
+      connection = openConnection({ token, resumeAfter: lastEventId, onMessage });
+      const status = await connection.ended;
+      failures = readyAt && Date.now() - readyAt > SETTLED_MS ? 0 : failures + 1;
+      connection = readyAt = undefined;
+      if (!isWanted()) return;
+      // An ordinary call then meets the 401 too, and signs the member out.
+      if (status === 401) emitter.emit({ event: 'account', data: {} });
+      if (failures === FAILURES_WHEN_LOST) emitter.emit({ event: 'lost', data: {} });
       // Random, so that a club's phones do not all come back in the same instant after a restart.
-      const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++) * (0.5 + Math.random() / 2);
-      if (!stopped) retry = setTimeout(connect, wait);
+      const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * (0.5 + Math.random() / 2);
+      retry = setTimeout(connect, wait);
+    }
+
+    function review() {
+      if (!isWanted() || connection?.isOverdue()) connection?.drop();
+      void connect();
     }
 
     const listeners = [
-      onlineManager.subscribe((online) => (online ? void connect() : connection?.abort())),
-      focusManager.subscribe((focused) => focused && void connect()),
+      onlineManager.subscribe(review),
+      focusManager.subscribe(review),
+      awaitTurnToListen(() => {
+        hasTurn = true;
+        review();
+      }),
     ];
-    void connect();
+    void readTold(userId).then((told) => {
+      lastEventId ??= told;
+      running = !stopped;
+      review();
+    });
     return () => {
       stopped = true;
-      clearTimeout(retry);
-      connection?.abort();
+      running = false;
+      review();
       for (const unsubscribe of listeners) unsubscribe();
     };
   }

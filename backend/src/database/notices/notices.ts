@@ -1,7 +1,10 @@
+import { inBatches } from '../batches';
 import type { Db, Tables } from '../tables';
 import type { Hearing } from './subscriptions';
 
 export type NoticeRow = Tables['notices'];
+
+const LARGEST_ID = 2 ** 31 - 1;
 
 /** The counter's row stays locked until commit, so ids commit in order and a cursor never skips one. */
 export async function insertNotice(db: Db, notice: Omit<NoticeRow, 'id'>): Promise<NoticeRow> {
@@ -25,25 +28,37 @@ interface Range {
   limit: number;
 }
 
-export function noticesFor(
+/**
+ * Each topic is read by its own short walk of the index, so the time does not grow with the table.
+ * Compared as a pair, (topic, id) cannot tempt PostgreSQL to walk every club's notices by id instead.
+ */
+export async function noticesFor(
   db: Db,
   userId: string,
   hearing: Hearing,
-  { after = 0, upTo, order, limit }: Range,
+  { after = 0, upTo = LARGEST_ID, order, limit }: Range,
 ) {
-  return db
-    .selectFrom('notices')
-    .selectAll()
-    .where((where) =>
-      where.or(
-        [...hearing].map(([topic, since]) =>
-          where('topic', '=', topic).and('id', '>', Math.max(since, after)),
-        ),
-      ),
-    )
-    .$if(upTo !== undefined, (query) => query.where('id', '<=', upTo ?? 0))
-    .where('authorId', '!=', userId)
-    .orderBy('id', order)
-    .limit(limit)
-    .execute();
+  const onTopic = ([topic, since]: [string, number]) => {
+    const walk = db
+      .selectFrom('notices')
+      .selectAll()
+      .where(({ eb, refTuple, tuple }) =>
+        eb.and([
+          eb(refTuple('topic', 'id'), '>', tuple(topic, Math.max(since, after))),
+          eb(refTuple('topic', 'id'), '<=', tuple(topic, upTo)),
+        ]),
+      )
+      .where('authorId', '!=', userId)
+      .orderBy('topic', order)
+      .orderBy('id', order)
+      .limit(limit);
+    return db.selectFrom(walk.as('walk')).selectAll();
+  };
+
+  const found: NoticeRow[] = [];
+  await inBatches([...hearing], async (topics) => {
+    const all = topics.map(onTopic).reduce((union, next) => union.unionAll(next));
+    found.push(...(await all.orderBy('id', order).limit(limit).execute()));
+  });
+  return found.sort((a, b) => (order === 'asc' ? a.id - b.id : b.id - a.id)).slice(0, limit);
 }

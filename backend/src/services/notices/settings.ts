@@ -1,4 +1,4 @@
-import { brokenRule, missing } from '@bowls/domain/common';
+import { Refusal, brokenRule, missing } from '@bowls/domain/common';
 import type { NoticeChoices, NoticeSettings } from '@bowls/domain/notices';
 import type { Caller, Context } from '../../context';
 import { getUser } from '../../database/accounts/users';
@@ -76,6 +76,11 @@ export async function confirmAddress(context: Context, caller: Caller, code: str
 export const unsubscribe = (context: Context, token: string) =>
   transact(context, async ({ db, signal }) => {
     const stopped = await stopEmails(db, token);
-    if (!stopped) throw missing('link');
+    if (!stopped)
+      throw new Refusal(
+        'missing',
+        'not_found',
+        "That link doesn't work. You can turn emails off in the app's Settings.",
+      );
     signal({ type: 'account', userId: stopped.userId });
   });

@@ -1,0 +1,7 @@
+// A phone's app is already on the device, and its store updates it.
+
+export function useServiceWorker() {}
+
+export const useHasUpdate = () => false;
+
+export async function applyUpdate() {}

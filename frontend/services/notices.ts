@@ -1,0 +1,37 @@
+import { type QueryClient, queryOptions } from '@tanstack/react-query';
+import type { Notice, UnreadNotices } from '@bowls/domain/notices';
+import { api } from './api';
+
+export const NOTICE_LIST_KEY = ['notices', 'list'];
+
+export const unreadQuery = queryOptions({
+  queryKey: ['notices', 'unread'],
+  queryFn: () => api.get<UnreadNotices>('/notifications/unread'),
+  staleTime: 60_000,
+});
+
+export const refreshNotices = (client: QueryClient) => client.invalidateQueries({ queryKey: ['notices'] });
+
+/** Counts it here, or one result would bring a request from every member at once. */
+export async function countNotice(client: QueryClient, { id, read }: Notice) {
+  const { queryKey } = unreadQuery;
+  // A count on its way may or may not include this notice; its `upTo` says which.
+  if (client.isFetching({ queryKey })) await client.refetchQueries({ queryKey }, { cancelRefetch: false });
+  client.setQueryData(queryKey, (unread) =>
+    unread && !read && Number(id) > Number(unread.upTo)
+      ? { ...unread, count: unread.count + 1, upTo: id }
+      : undefined,
+  );
+}
+
+/** Opening a notice never waits for this, and with no signal the notice just stays new. */
+export const markRead = (client: QueryClient, id: string) =>
+  api.put(`/notifications/${id}/read`).then(
+    () => refreshNotices(client),
+    () => {},
+  );
+
+export const markAllRead = (client: QueryClient, upTo: string) =>
+  api.put('/notifications/read', { upTo }).then(() => refreshNotices(client));
+
+export const markShown = (upTo: string) => api.put('/notifications/shown', { upTo }).catch(() => {});

@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+/** A worker that keeps the whole built app, so that even a screen never opened before opens with no signal. */
+export async function buildServiceWorker(folder: string) {
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'service-worker.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico}', 'manifest.json'],
+    globIgnores: ['notification-tap.js'],
+    maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+    // What the page has just fetched then comes from the browser's cache, not over the air again.
+    dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    importScripts: ['/notification-tap.js'],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  // Each means a file left out, and so a screen that would not open offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
