@@ -23,7 +23,7 @@ export function CardTile({ card, action }: { card: CardSummary; action?: ReactNo
               {sayFullDate(card.date)} · Key {card.key}
             </Text>
           </Column>
-          <Totals {...card} />
+          <Totals sideA={card.sideA} sideB={card.sideB} totalA={card.totalA} totalB={card.totalB} />
         </Tappable>
         {action}
       </Row>

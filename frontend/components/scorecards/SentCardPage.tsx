@@ -73,7 +73,7 @@ function SentCard({ card, kept }: { card: Scorecard; kept: boolean }) {
         <Banner tone="warning" message="This device is out of room, so the card is not in your archive." />
       )}
       <Card>
-        <Totals {...card} />
+        <Totals sideA={card.sideA} sideB={card.sideB} totalA={card.totalA} totalB={card.totalB} />
         <Text variant="small" color="quiet">
           {capitalised(card.format)}, {counted(card.ends.length, 'end')}. Sent to {card.clubName} by{' '}
           {card.sentBy}.
