@@ -56,7 +56,7 @@ test('acceptance 7: five ends recorded offline are queued, then uploaded with a 
     '1 shot to Ann',
   );
   await button(page, 'Finish').click();
-  await expect(shown(page, 'Ann beat Bob 12-3 after 5 ends')).toBeVisible();
+  await expect(shown(page, 'Ann beat Bob 12–3 after 5 ends')).toBeVisible();
   await expect(shown(page, /anyone signed in to this app can see it, signatures included/)).toBeVisible();
   await sign(page, 'Ann');
   await button(page, 'Send').click();

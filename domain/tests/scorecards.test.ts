@@ -30,9 +30,9 @@ test('the 101st end is refused, naming the limit', () => {
 });
 
 test.each([
-  [21, 18, 'Ann beat Bob 21-18'],
-  [0, 21, 'Bob beat Ann 21-0'],
-  [15, 15, 'Ann drew with Bob 15-15'],
+  [21, 18, 'Ann beat Bob 21–18'],
+  [0, 21, 'Bob beat Ann 21–0'],
+  [15, 15, 'Ann drew with Bob 15–15'],
 ])('%i-%i reads "%s"', (totalA, totalB, words) => {
   expect(sayCardResult({ sideA: 'Ann', sideB: 'Bob', totalA, totalB })).toBe(words);
 });

@@ -23,15 +23,15 @@ export function refuseUnlessFinished({ status, ends }: Pick<CardToSend, 'status'
   }
 }
 
-/** "Ann beat Bob 21-18" */
+/** "Ann beat Bob 21–18" */
 export function sayCardResult({
   sideA,
   sideB,
   totalA,
   totalB,
 }: Pick<CardSummary, 'sideA' | 'sideB' | 'totalA' | 'totalB'>) {
-  if (totalB > totalA) return `${sideB} beat ${sideA} ${totalB}-${totalA}`;
-  return `${sideA} ${totalA === totalB ? 'drew with' : 'beat'} ${sideB} ${totalA}-${totalB}`;
+  if (totalB > totalA) return `${sideB} beat ${sideA} ${totalB}–${totalA}`;
+  return `${sideA} ${totalA === totalB ? 'drew with' : 'beat'} ${sideB} ${totalA}–${totalB}`;
 }
 
 /** A sent card's address, both in the app and under /api. */

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../theme';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
@@ -10,7 +12,7 @@ interface Props {
   live?: boolean;
 }
 
-/** A game's score, a side to a line, with the leader in bold. */
+/** A game's score, a side to a line, with the leader's total in green. */
 export function Totals({ sideA, sideB, totalA, totalB, live }: Props) {
   return (
     <Column gap="none" aria-live={live ? 'polite' : undefined}>
@@ -23,12 +25,18 @@ export function Totals({ sideA, sideB, totalA, totalB, live }: Props) {
 function Line({ side, total, ahead }: { side: string; total: number; ahead: boolean }) {
   return (
     <Row>
-      <Text variant={ahead ? 'strong' : 'body'} grow>
+      <Text variant="strong" grow style={styles.side}>
         {side}
       </Text>
-      <Text variant="score" color={ahead ? 'green' : 'text'}>
+      <Text variant="score" color={ahead ? 'green' : 'text'} style={styles.total}>
         {total}
       </Text>
     </Row>
   );
 }
+
+// Names wrap the same whatever the score, so that buttons below do not move between ends.
+const styles = StyleSheet.create({
+  side: { paddingVertical: space.xs },
+  total: { minWidth: 40, textAlign: 'right' },
+});

@@ -1,15 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList } from 'react-native';
 import { LIMITS, counted } from '@bowls/domain/common';
-import { type SentCard, cardFinder } from '@bowls/domain/scorecards';
+import { type CardSummary, cardFinder } from '@bowls/domain/scorecards';
 import { useAction } from '@/hooks/useAction';
 import { deleteArchived, readArchive } from '@/services/scorecards/archive';
-import { useAttempts } from '@/services/scorecards/queue';
 import { confirm } from '@/store/confirm';
 import { useUserId } from '@/store/session';
-import { Button, IconButton } from '../common/Button';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/layout';
 import { NotLoaded } from '../common/Loaded';
@@ -17,9 +16,8 @@ import { Skeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { TextBox } from '../forms/TextBox';
 import { Screen, usePageStyle } from '../shell/Screen';
-import { space } from '../theme';
 import { CardTile } from './CardTile';
-import { FROM_DEVICE } from './fromDevice';
+import { ARCHIVE_KEY, FROM_DEVICE } from './fromDevice';
 import { KeySheet } from './KeySheet';
 import { whoPlayed } from './words';
 
@@ -30,7 +28,7 @@ export function ArchivePage() {
   const [askingKey, setAskingKey] = useState(false);
   const query = useQuery({
     ...FROM_DEVICE,
-    queryKey: ['archive'],
+    queryKey: ARCHIVE_KEY,
     queryFn: () => readArchive(userId),
     select: cardFinder,
     enabled: useIsFocused(),
@@ -39,10 +37,7 @@ export function ArchivePage() {
   const search = useDeferredValue(typed.trim());
   const found = find?.(search);
 
-  // A queued card may arrive while the archive is open.
-  useEffect(() => useAttempts.subscribe(() => void refetch()), [refetch]);
-
-  const { run: remove } = useAction(async (card: SentCard) => {
+  const { run: remove } = useAction(async (card: CardSummary) => {
     const agreed = await confirm({
       title: `Delete ${whoPlayed(card)}?`,
       message: `This deletes only this device's copy. While the club has the card, the key ${card.key} will bring it back.`,
@@ -82,7 +77,7 @@ export function ArchivePage() {
       <FlatList
         data={found}
         keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <ArchivedTile card={item} onDelete={remove} />}
+        renderItem={({ item }) => <CardTile card={item} onDelete={remove} />}
         initialNumToRender={6}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
@@ -110,25 +105,3 @@ export function ArchivePage() {
     </Screen>
   );
 }
-
-const ArchivedTile = memo(function ArchivedTile({
-  card,
-  onDelete,
-}: {
-  card: SentCard;
-  onDelete: (card: SentCard) => void;
-}) {
-  return (
-    <CardTile
-      card={card}
-      action={
-        <IconButton
-          icon="delete-outline"
-          label={`Delete card ${card.key}`}
-          onPress={() => onDelete(card)}
-          style={{ marginLeft: -space.sm, marginRight: space.xs }}
-        />
-      }
-    />
-  );
-});

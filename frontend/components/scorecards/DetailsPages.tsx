@@ -10,10 +10,9 @@ import { newId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 import { changeCard, startCard } from '@/store/ownCards';
 import { useUserId } from '@/store/session';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ChoiceField, TextField } from '../forms/fields';
+import { SubmitBar } from '../forms/SubmitBar';
 import { ClubGate } from '../shell/ClubGate';
 import { Screen } from '../shell/Screen';
 import { IN_HAND, OwnCardGate } from './OwnCardGate';
@@ -78,7 +77,7 @@ function DetailsForm({ title, action, parent, details, save }: Props) {
   const form = useForm({ resolver: zodResolver(cardDetails), defaultValues: details });
   const { control } = form;
   const leave = useLeaveGuard(useFormState({ control }).isDirty);
-  const { submit, busy, problem } = useSubmit(form, async (typed) => leave(await save(typed)));
+  const saving = useSubmit(form, async (typed) => leave(await save(typed)));
   const clubs = (useMyClubs().data?.items ?? []).map(({ id, name }) => ({ value: id, label: name }));
   const isSingles = useWatch({ control, name: 'format' }) === 'singles';
   const names = { autoCapitalize: 'words', autoCorrect: false, control } as const;
@@ -88,12 +87,7 @@ function DetailsForm({ title, action, parent, details, save }: Props) {
       title={title}
       subtitle="No signal is needed"
       parent={parent}
-      footer={
-        <>
-          <Banner message={problem} />
-          <Button label={action} onPress={submit} busy={busy} />
-        </>
-      }
+      footer={<SubmitBar label={action} {...saving} />}
     >
       <Card>
         <ChoiceField control={control} name="format" label="Format" options={FORMAT_OPTIONS} />
@@ -116,7 +110,7 @@ function DetailsForm({ title, action, parent, details, save }: Props) {
           name="competitionName"
           label="Competition"
           hint="Leave this empty for a friendly."
-          onSubmitEditing={submit}
+          onSubmitEditing={saving.submit}
         />
         {clubs.some(({ value }) => value !== details.clubId) && (
           <ChoiceField control={control} name="clubId" label="Send the card to" options={clubs} />

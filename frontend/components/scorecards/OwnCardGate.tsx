@@ -24,7 +24,7 @@ export function OwnCardGate({ only, children }: Props) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const cards = useOwnCards();
   const card = cards?.find((own) => own.id === id);
-  const key = useAttempts((attempts) => attempts[id]?.key);
+  const key = useAttempts((attempts) => attempts[id]?.sent?.key);
   const isElsewhere = Boolean(cards && only && !(card && only.includes(card.status)));
 
   useFocusEffect(() => {

@@ -46,8 +46,8 @@ export function SignaturePad({ side, ink, setInk, ref }: Props) {
 
   return (
     <Column gap="none" style={styles.side}>
-      <Row>
-        <Text variant="label" grow>
+      <Row wrap gap="none">
+        <Text variant="label" style={styles.name}>
           {side}
         </Text>
         <Button

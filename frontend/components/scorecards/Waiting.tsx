@@ -5,6 +5,7 @@ import { sendQueued, useAttempts } from '@/services/scorecards/queue';
 import { confirm } from '@/store/confirm';
 import { type OwnCard, changeCard } from '@/store/ownCards';
 import { useUserId } from '@/store/session';
+import { toast } from '@/store/toasts';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
@@ -20,6 +21,7 @@ export function Waiting({ card }: { card: OwnCard }) {
   const retry = useAction(async () => {
     await changeCard(userId, card.id, ['refused'], () => ({ status: 'queued' }));
     await sendQueued(userId);
+    if (!online) toast.plain('There is still no signal.');
   });
 
   const reopen = useAction(async () => {

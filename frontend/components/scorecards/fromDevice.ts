@@ -6,3 +6,5 @@ export const FROM_DEVICE = {
   gcTime: 0,
   meta: { keep: false },
 } as const;
+
+export const ARCHIVE_KEY = ['archive'];

@@ -1,4 +1,4 @@
-import { PALETTES, radius, themed } from '../theme';
+import { PALETTES, radius, space, themed } from '../theme';
 
 /** A signature's size in pixels. */
 export const PAPER = { width: 600, height: 240 };
@@ -18,5 +18,6 @@ export const usePaperStyles = themed((colors) => ({
   },
   // Side by side where there is room.
   side: { flexGrow: 1, flexBasis: 260, alignSelf: 'flex-end' },
+  name: { flexGrow: 1, flexBasis: 190, paddingVertical: space.xs },
   fill: { flex: 1 },
 }));

@@ -1,12 +1,24 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePushMessages } from '@/hooks/usePush';
-import { sendQueued } from '@/services/scorecards/queue';
+import { clubListKey } from '@/services/items';
+import { onCardSent, sendQueued } from '@/services/scorecards/queue';
 import { useUserId } from '@/store/session';
+import { ARCHIVE_KEY } from './fromDevice';
 
 /** Reads the account's cards, and sends those that are queued whenever there is a new chance to. */
 export function useCardQueue() {
   const userId = useUserId();
+  const client = useQueryClient();
+
+  useEffect(
+    () =>
+      onCardSent(({ clubId }) => {
+        void client.invalidateQueries({ queryKey: ARCHIVE_KEY });
+        void client.invalidateQueries({ queryKey: clubListKey(clubId, 'scorecards') });
+      }),
+    [client],
+  );
 
   useEffect(() => {
     const sendIf = (chance: boolean) => void (chance && sendQueued(userId));

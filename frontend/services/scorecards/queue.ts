@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { sentCard } from '@bowls/domain/scorecards';
+import { type SentCard, sentCard } from '@bowls/domain/scorecards';
 import { takingTurns } from '@/lib/inTurn';
 import { changeCard, discardCard, loadOwnCards, readOwnCard } from '@/store/ownCards';
 import { useSession } from '@/store/session';
@@ -12,11 +12,18 @@ interface Attempt {
   busy?: boolean;
   /** Why it is still waiting. */
   problem?: string;
-  key?: string;
+  sent?: SentCard;
 }
 
 /** The latest attempt to send each card since the app opened, by the card's id. */
 export const useAttempts = create<Record<string, Attempt | undefined>>(() => ({}));
+
+/** Returns a function that stops listening. */
+export const onCardSent = (listener: (card: SentCard) => void) =>
+  useAttempts.subscribe((attempts, before) => {
+    for (const [id, latest] of Object.entries(attempts))
+      if (latest?.sent && latest !== before[id]) listener(latest.sent);
+  });
 
 const note = (id: string, attempt: Attempt) => useAttempts.setState({ [id]: attempt });
 const isSignedIn = (userId: string) => useSession.getState().session?.userId === userId;
@@ -45,7 +52,7 @@ async function attempt(userId: string, id: string) {
       await api.post('/scorecards', { ...card, ...signatures, status: 'finished' }),
     );
     await archiveCard(userId, { ...sent, ...signatures });
-    note(id, { key: sent.key });
+    note(id, { sent });
     await discardCard(userId, id);
     if (isSignedIn(userId)) toast.good(`Card sent. Its key is ${sent.key}.`);
   } catch (error) {
