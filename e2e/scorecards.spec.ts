@@ -9,7 +9,7 @@ const cardsOf = async ({ admin, club }) => (await admin.get(`/clubs/${club.id}/s
 const SENT = /\/scorecards\/[A-Z2-9]{6}$/;
 
 async function loseSignal(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
   await page.context().setOffline(true);
 }
 
@@ -137,7 +137,7 @@ test('two tabs on one card lose no end', async ({ open, setting }) => {
   const second = await page.context().newPage();
   await second.goto(page.url());
   await button(second, '2 shots to Ann').click();
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('endNo'));
+  await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('endNo');
   await button(page, '3 shots to Ann').click();
   await expect(page.getByRole('cell', { name: 'Ann 3, total 5' })).toBeVisible();
 });
