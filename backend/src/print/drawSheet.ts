@@ -79,7 +79,7 @@ function printName(pdf: Pdf, { x, y, width, room }: Line, name: string, isBold: 
 /** What goes under the winner's line: how the tie ended, or when it is to be played. */
 function captionOf(tie: Tie | undefined) {
   if (!tie) return [];
-  if (tie.isBye) return ['Bye'];
+  if (tie.isBye) return ['Had a bye'];
   const [first, second] = tie.outcome
     ? [sayScore(tie), sayManner(tie)]
     : [sayArrangement({ ...tie, venue: null }), tie.venue];
@@ -95,7 +95,7 @@ function printPart(pdf: Pdf, top: number, competition: Competition, sheet: Sheet
   const isTucked = rounds.length > 3;
   const width = PAGE.width / (rounds.length + (isTucked ? 0 : 1));
   const start = top + 36;
-  const spacing = Math.min(WIDEST_SPACING, (PAGE.bottom - start) / 2 ** rounds.length);
+  const spacing = Math.min(WIDEST_SPACING, (PAGE.bottom - start - 8) / 2 ** rounds.length);
   const lineAt = (column: number, row: number): Line => ({
     x: PAGE.left + column * width,
     y: start + ((row + 0.5) * 2 ** column + 0.4) * spacing,

@@ -1,10 +1,10 @@
-import { clubInstant } from '../common';
+import { capitalised, clubInstant } from '../common';
 import { itemPath } from '../items';
 import type { Game } from '../reminders';
 import { goesBy } from './entryList';
-import type { Competition, NextTie, ShownTie, Tie } from './schemas';
+import type { Competition, Entrant, NextTie, ShownTie, Tie } from './schemas';
 import { type DrawSheet, type SheetReader, isDecided, isIn, isReady, readSheet } from './sheet';
-import { sayPairing, sideName, stageTitle } from './words';
+import { sayPairing, sideName, stageName, stageTitle } from './words';
 
 export const showTie = (tie: Tie, timeZone: string): ShownTie => ({
   ...tie,
@@ -34,6 +34,29 @@ export function nextReadyTie({ ties }: DrawSheet, afterId: string) {
 /** An entrant's next tie, or the one that was their last. */
 export const latestTieOf = ({ ties }: DrawSheet, entrantId: string) =>
   ties.findLast((tie) => isIn(tie, entrantId));
+
+/** The ties that an entrant has reached and, while they are still in, those that lie ahead. */
+export function pathOf(draw: DrawSheet, entrantId: string | undefined) {
+  const path = draw.ties.filter((tie) => entrantId !== undefined && isIn(tie, entrantId));
+  const latest = path.at(-1);
+  if (!latest || isDecided(latest)) return path;
+  const isAhead = ({ round, slot }: Tie) =>
+    round > latest.round && slot === latest.slot >> (round - latest.round);
+  return [...path, ...draw.ties.filter(isAhead)];
+}
+
+/** "Semi-final v B Jones", "Out in the semi-final", "Champion" */
+export function sayStanding(draw: DrawSheet, sheet: SheetReader, { id, withdrawnIn }: Entrant) {
+  const tie = latestTieOf(draw, id);
+  if (!tie) return 'Not drawn yet';
+  if (withdrawnIn !== null) return 'Withdrawn';
+  const stage = stageName(tie.round, sheet.finalRound);
+  if (!isDecided(tie))
+    return `${capitalised(stage)} v ${sideName(sheet, tie, tie.sideAId === id ? 'B' : 'A')}`;
+  return tie.winnerId === id ? 'Champion' : `Out in ${stage.startsWith('round') ? '' : 'the '}${stage}`;
+}
+
+export const sayProgress = (played: number, ties: number) => `${played} of ${ties} played`;
 
 /** What is next for each of a bowler's entries. */
 export function nextTiesOf(

@@ -1,9 +1,5 @@
-import { HomeTab } from '@/components/shell/HomeTab';
+import { lazyPage } from '@/components/shell/lazyPage';
 
-export default function Tab() {
-  return (
-    <HomeTab tab="index" whenEmpty="Competitions will appear here.">
-      {() => null}
-    </HomeTab>
-  );
-}
+export default lazyPage(
+  async () => (await import('@/components/knockout/list/CompetitionsTab')).CompetitionsTab,
+);

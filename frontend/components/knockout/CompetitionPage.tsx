@@ -1,0 +1,127 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { capitalised } from '@bowls/domain/common';
+import { type Competition, type Tie, goesBy, latestTieOf, sayProgress } from '@bowls/domain/knockout';
+import { useIsAdmin } from '@/hooks/useClubs';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Freshness, type Loading } from '../common/Loaded';
+import { Sheet } from '../common/Sheet';
+import { BandButton } from '../shell/BandButton';
+import { ItemGate } from '../shell/ItemGate';
+import { Screen } from '../shell/Screen';
+import { AboutDraw, Champion } from './AboutDraw';
+import { Bracket, type BracketHandle } from './bracket/Bracket';
+import { competitionHref } from './CompetitionGate';
+import { CompetitionMenu } from './CompetitionMenu';
+import { DraftReview } from './DraftReview';
+import { EntrantSearch } from './EntrantSearch';
+import { FollowedEntrant } from './FollowedEntrant';
+import { useOwnNames } from './ownNames';
+import { TieSheet } from './TieSheet';
+
+export function CompetitionPage() {
+  return (
+    <ItemGate<Competition> kind="competition" parent="/">
+      {(competition, query) => <CompetitionScreen key={competition.id} {...{ competition, query }} />}
+    </ItemGate>
+  );
+}
+
+function CompetitionScreen({
+  competition,
+  query,
+}: {
+  competition: Competition;
+  query: Loading<Competition>;
+}) {
+  const { id, name, format, status, draw, entrants, ties } = competition;
+  const params = useLocalSearchParams<{ tie?: string; entrant?: string }>();
+  const isAdmin = useIsAdmin(competition.clubId);
+  const ownNames = useOwnNames();
+  const bracket = useRef<BracketHandle>(null);
+  const [finding, setFinding] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+
+  const followed = entrants.find((entrant) => entrant.id === params.entrant);
+  const own = ownNames.length > 0 ? entrants.find(({ label }) => goesBy(ownNames, label, format)) : undefined;
+  const marked = ties.find((tie) => tie.id === params.tie);
+  const open = ties.find((tie) => tie.id === openId);
+  const played = ties.filter(({ outcome }) => outcome !== null).length;
+  const progress =
+    status === 'draft' ? 'Draft, seen by admins only' : sayProgress(played, entrants.length - 1);
+
+  // A notice's link can arrive while this draw is already open.
+  const [round, slot] = [marked?.round, marked?.slot];
+  useEffect(() => {
+    if (round !== undefined && slot !== undefined) bracket.current?.show({ round, slot });
+  }, [round, slot]);
+
+  function follow(entrantId: string) {
+    const tie = latestTieOf(competition, entrantId);
+    setFinding(false);
+    setOpenId(undefined);
+    router.setParams({ entrant: entrantId, tie: tie?.id });
+    if (tie) bracket.current?.show(tie);
+  }
+
+  const edit = () => router.push(competitionHref(id, '/edit'));
+  const openTie = (tie: Tie) =>
+    isAdmin ? router.push(competitionHref(id, `/ties/${tie.id}`)) : setOpenId(tie.id);
+  const unfollow = () => router.setParams({ entrant: undefined, tie: undefined });
+
+  return (
+    <Screen
+      title={name}
+      subtitle={status === 'draft' ? progress : `${capitalised(format)} · ${progress}`}
+      parent="/"
+      fixed={draw !== null}
+      actions={
+        <>
+          {status === 'draft' ? (
+            <BandButton icon="edit" label="Edit the draft" onPress={edit} />
+          ) : (
+            <BandButton icon="search" label="Find a name" onPress={() => setFinding(true)} />
+          )}
+          <CompetitionMenu competition={competition} isAdmin={isAdmin} />
+        </>
+      }
+      footer={
+        status === 'draft'
+          ? draw && isAdmin && <DraftReview competition={competition} draw={draw} />
+          : followed && <FollowedEntrant competition={competition} entrant={followed} onClose={unfollow} />
+      }
+    >
+      <Freshness query={query} />
+      <Champion competition={competition} />
+      {draw ? (
+        <Bracket
+          key={draw.drawnAt}
+          ref={bracket}
+          competition={competition}
+          entrantId={(followed ?? own)?.id}
+          marked={marked}
+          onOpen={openTie}
+          onRefresh={query.refetch}
+          below={(showsByes) => <AboutDraw competition={competition} showsByes={showsByes} />}
+        />
+      ) : (
+        <EmptyState
+          icon="shuffle"
+          title="Not drawn yet"
+          message="Finish the list of entrants, then make the draw."
+        >
+          <Button label="Open the list" onPress={edit} />
+        </EmptyState>
+      )}
+      {finding && (
+        <Sheet title="Find a name" onClose={() => setFinding(false)} flush>
+          <EntrantSearch competition={competition} onPick={(entrant) => follow(entrant.id)} autoFocus />
+        </Sheet>
+      )}
+      {open && (
+        <TieSheet {...{ competition }} tie={open} onFollow={follow} onClose={() => setOpenId(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { type Competition, sayDrawShape } from '@bowls/domain/knockout';
+import { useAction } from '@/hooks/useAction';
+import { toast } from '@/store/toasts';
+import { Button } from '../common/Button';
+import { Row } from '../common/layout';
+import { Text } from '../common/Text';
+import { competitionHref } from './CompetitionGate';
+import { useCompetitionWrite } from './saving';
+
+interface Props {
+  competition: Competition;
+  draw: NonNullable<Competition['draw']>;
+}
+
+/** Publishing carries the version on screen, so that the draw reviewed is the draw published. */
+export function DraftReview({ competition: { id, entrants, ties, version }, draw }: Props) {
+  const write = useCompetitionWrite(id);
+  const redraw = useAction(() => write('post', '/draw', { mode: draw.mode, version }));
+  const publish = useAction(async () => {
+    await write('put', '', { status: 'published', version });
+    toast.good('Published. Members have been told.');
+  });
+
+  return (
+    <>
+      <Text variant="smallStrong" centred>
+        {sayDrawShape(entrants.length, draw.mode)}
+      </Text>
+      <Row gap="sm" wrap>
+        {draw.order === 'random' ? (
+          <Button
+            grow
+            kind="plain"
+            label="Redraw"
+            onPress={redraw.run}
+            busy={redraw.busy}
+            disabled={publish.busy}
+          />
+        ) : (
+          ties.some(({ isBye }) => isBye) && (
+            <Button
+              grow
+              kind="plain"
+              label="Move byes"
+              onPress={() => router.push(competitionHref(id, '/byes'))}
+            />
+          )
+        )}
+        <Button
+          grow
+          label="Save and publish"
+          onPress={publish.run}
+          busy={publish.busy}
+          disabled={redraw.busy}
+        />
+      </Row>
+    </>
+  );
+}

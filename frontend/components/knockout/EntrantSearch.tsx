@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { searchKey } from '@bowls/domain/common';
+import { type Competition, type Entrant, readSheet, sayStanding } from '@bowls/domain/knockout';
+import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
+import { TextBox } from '../forms/TextBox';
+import { space } from '../theme';
+
+const MOST_SHOWN = 32;
+
+interface Props {
+  competition: Competition;
+  onPick: (entrant: Entrant) => void;
+  autoFocus?: boolean;
+}
+
+/** The entrants by name, each with how they stand. Words match in any order: "lee ann" finds "Ann Lee". */
+export function EntrantSearch({ competition, onPick, autoFocus }: Props) {
+  const [typed, setTyped] = useState('');
+  const sheet = readSheet(competition);
+  const byName = competition.entrants
+    .map((entrant) => ({ entrant, key: searchKey(entrant.label) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+  const words = typed.split(' ').map(searchKey);
+  const found = byName.filter(({ key }) => words.every((word) => key.includes(word)));
+  const remark =
+    found.length === 0
+      ? 'Nobody of that name is in this draw. Try part of a surname.'
+      : found.length > MOST_SHOWN && `${found.length - MOST_SHOWN} more. Type part of a name to find them.`;
+
+  return (
+    <>
+      <View style={styles.padded}>
+        <TextBox
+          label="Search by name"
+          value={typed}
+          onChange={setTyped}
+          autoFocus={autoFocus}
+          autoCorrect={false}
+          returnKeyType="search"
+          onSubmitEditing={() => found.length === 1 && found[0] && onPick(found[0].entrant)}
+        />
+      </View>
+      {found.slice(0, MOST_SHOWN).map(({ entrant }) => (
+        <ListRow
+          key={entrant.id}
+          title={entrant.label}
+          detail={sayStanding(competition, sheet, entrant)}
+          onPress={() => onPick(entrant)}
+        />
+      ))}
+      {remark && (
+        <Text color="quiet" style={styles.padded}>
+          {remark}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ padded: { paddingHorizontal: space.lg, paddingVertical: space.md } });

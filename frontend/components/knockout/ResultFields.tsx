@@ -1,0 +1,93 @@
+import { useRef } from 'react';
+import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
+import { SIDES, type SheetReader, type Tie, sideName } from '@bowls/domain/knockout';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { Choice } from '../forms/Choice';
+import { ChoiceField, TextField } from '../forms/fields';
+import { ScoreField } from '../forms/ScoreField';
+import { useIsWide } from '../theme';
+import type { CheckedTie, TieValues } from './tieForm';
+
+const OUTCOMES = [
+  { value: 'scored', label: 'Played' },
+  { value: 'awarded', label: 'Walkover' },
+  { value: 'scratched', label: 'Both scratched' },
+] as const;
+
+interface Props {
+  form: UseFormReturn<TieValues, unknown, CheckedTie>;
+  sheet: SheetReader;
+  tie: Tie;
+  onDone: () => void;
+}
+
+export function ResultFields({ form: { control, resetField, getValues }, sheet, tie, onDone }: Props) {
+  const second = useRef<{ focus: () => void }>(null);
+  const { value: outcome, onChange: setOutcome } = useController({ control, name: 'outcome' }).field;
+  const scoreA = useWatch({ control, name: 'scoreA' });
+  const hasTabKey = useIsWide();
+  const sides = SIDES.map((side) => ({
+    value: tie[`side${side}Id`] ?? '',
+    label: sideName(sheet, tie, side),
+  }));
+
+  /** A phone's keypad has no Tab, so a second digit moves on to the other side's empty box. */
+  function moveOn(typed: string) {
+    if (!hasTabKey && scoreA.length === 1 && typed.length === 2 && !getValues('scoreB'))
+      second.current?.focus();
+  }
+
+  function choose(chosen: TieValues['outcome']) {
+    // A slip in a box that is about to be hidden must not block the save.
+    for (const name of ['scoreA', 'scoreB', 'note'] as const) {
+      if (control.getFieldState(name).invalid) resetField(name);
+    }
+    setOutcome(chosen);
+  }
+
+  return (
+    <Card>
+      {outcome === 'scored' && (
+        <>
+          <ScoreField
+            control={control}
+            name="scoreA"
+            side={sideName(sheet, tie, 'A')}
+            detail="Challenger"
+            autoFocus={tie.outcome === null}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onChange={({ nativeEvent }) => moveOn(nativeEvent.text)}
+            onSubmitEditing={() => second.current?.focus()}
+          />
+          <ScoreField
+            ref={second}
+            control={control}
+            name="scoreB"
+            side={sideName(sheet, tie, 'B')}
+            returnKeyType="done"
+            onSubmitEditing={onDone}
+          />
+        </>
+      )}
+      {outcome === 'awarded' && (
+        <ChoiceField control={control} name="winnerId" label="Who goes through?" options={sides} />
+      )}
+      {outcome === 'scratched' && (
+        <Text>
+          {sides.map(({ label }) => label).join(' and ')} are both out. Their next opponent goes through.
+        </Text>
+      )}
+      {outcome !== 'scored' && (
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          hint="Optional, such as “conceded” or “won on sets”."
+        />
+      )}
+      <Choice label="How it ended" options={OUTCOMES} value={outcome} onChange={choose} />
+    </Card>
+  );
+}

@@ -1,0 +1,155 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import type { Change } from '@bowls/domain/items';
+import {
+  type Competition,
+  type Tie,
+  type TieEdit,
+  isEntered,
+  nextReadyTie,
+  readSheet,
+  sayArrangement,
+  sayPairing,
+  sayPlayBy,
+  sayResult,
+  tieTitle,
+} from '@bowls/domain/knockout';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { goBack } from '@/lib/navigation';
+import { api } from '@/services/api';
+import { acceptChange } from '@/services/items';
+import { confirm } from '@/store/confirm';
+import { toast } from '@/store/toasts';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { Row } from '../common/layout';
+import { Text } from '../common/Text';
+import { Screen } from '../shell/Screen';
+import { ArrangementFields } from './arrangement';
+import { CompetitionGate, competitionHref } from './CompetitionGate';
+import { ResultFields } from './ResultFields';
+import { clearingIfAgreed, useSeenVersion } from './saving';
+import { editOf, takesResult, tieForm, valuesOf } from './tieForm';
+
+export function TieEditorPage() {
+  const { tieId } = useLocalSearchParams<{ tieId: string }>();
+  return (
+    <CompetitionGate>
+      {(competition) => {
+        const tie = competition.ties.find(({ id, isBye }) => id === tieId && !isBye);
+        return tie ? (
+          <TieEditor key={tie.id} competition={competition} tie={tie} />
+        ) : (
+          <Screen title={competition.name} parent={competitionHref(competition.id)}>
+            <EmptyState
+              icon="search-off"
+              title="That tie has gone"
+              message="The draw may have been made again."
+            />
+          </Screen>
+        );
+      }}
+    </CompetitionGate>
+  );
+}
+
+function TieEditor({ competition, tie }: { competition: Competition; tie: Tie }) {
+  const client = useQueryClient();
+  const sheet = readSheet(competition);
+  const parent = competitionHref(competition.id);
+  // Another admin's change reaches the boxes that have not been typed in, and no others.
+  const resetOptions = { keepDirtyValues: true, keepErrors: true };
+  const form = useForm({ resolver: zodResolver(tieForm), values: valuesOf(tie), resetOptions });
+  const { control } = form;
+  const leave = useLeaveGuard(Object.keys(useFormState({ control }).dirtyFields).length > 0);
+  const [opened] = useState(tie.version);
+  const seen = useSeenVersion(
+    competition.id,
+    opened,
+    ({ ties }) => ties.find(({ id }) => id === tie.id)?.version,
+  );
+  const wantsNext = useRef(false);
+
+  const isDraft = competition.status === 'draft';
+  const next = isDraft ? undefined : nextReadyTie(competition, tie.id);
+
+  async function send(edit: TieEdit) {
+    const saved = await clearingIfAgreed((confirmClear) =>
+      api.put<{ ties: Tie[]; change: Change }>(`/ties/${tie.id}`, {
+        ...edit,
+        confirmClear,
+        version: seen.version,
+      }),
+    ).catch(seen.catchUp);
+    if (!saved) return;
+    acceptChange(client, saved.change);
+    const now = saved.ties.find(({ id }) => id === tie.id) ?? tie;
+    toast.good(`Saved: ${sayResult(sheet, now) ?? sayPairing(sheet, now)}`);
+    leave(() => (wantsNext.current && next ? router.setParams({ tieId: next.id }) : goBack(parent)));
+  }
+
+  const { submit, busy, problem } = useSubmit(form, (values) => send(editOf(tie, values)));
+  const save = (thenNext: boolean) => () => {
+    wantsNext.current = thenNext;
+    return submit();
+  };
+
+  const remove = useAction(async () => {
+    const question = {
+      title: 'Remove this result?',
+      message: `${sayResult(sheet, tie)}. Members will be told.`,
+    };
+    wantsNext.current = false;
+    if (await confirm({ ...question, action: 'Remove result', danger: true })) await send({ outcome: null });
+  });
+
+  const standing = [sayResult(sheet, tie) ?? sayPairing(sheet, tie), sayArrangement(tie)]
+    .filter(Boolean)
+    .join(', ');
+  const isChanged = tie.version !== opened && !busy && !remove.busy;
+  const whyNoResult = isDraft
+    ? 'Results can be entered once the draw is published.'
+    : (sayResult(sheet, tie) ?? 'The result can be entered once both sides are known.');
+
+  return (
+    <Screen
+      title={tieTitle(sheet, tie)}
+      subtitle={[competition.name, sayPlayBy(competition.playBy[tie.round])].filter(Boolean).join(' · ')}
+      parent={parent}
+      footer={
+        <>
+          <Banner message={problem} />
+          <Row gap="sm" wrap>
+            {next && <Button grow kind="tinted" label="Save and next" onPress={save(true)} disabled={busy} />}
+            <Button grow label="Save" onPress={save(false)} busy={busy} />
+          </Row>
+        </>
+      }
+    >
+      {isChanged && (
+        <Banner tone="warning" message={`Someone else has changed this tie. It now reads: ${standing}`} />
+      )}
+      {takesResult(tie) && !isDraft ? (
+        <ResultFields {...{ form, sheet, tie }} onDone={save(false)} />
+      ) : (
+        <Card>
+          <Text variant="heading">{sayPairing(sheet, tie)}</Text>
+          <Text color="quiet">{whyNoResult}</Text>
+        </Card>
+      )}
+      <Card>
+        <ArrangementFields control={control} />
+      </Card>
+      {isEntered(tie) && (
+        <Button kind="danger" icon="undo" label="Remove the result" onPress={remove.run} busy={remove.busy} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  type Competition,
+  SIDES,
+  type Tie,
+  gameOf,
+  readSheet,
+  sayArrangement,
+  sayPlayBy,
+  sayResult,
+  sideName,
+  tieTitle,
+} from '@bowls/domain/knockout';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+import { RemindButton } from '../reminders/RemindButton';
+
+interface Props {
+  competition: Competition;
+  tie: Tie;
+  onFollow: (entrantId: string) => void;
+  onClose: () => void;
+}
+
+/** A tie in full, for a bowler. */
+export function TieSheet({ competition, tie, onFollow, onClose }: Props) {
+  const sheet = readSheet(competition);
+  const game = gameOf(competition, sheet, tie);
+  const result = sayResult(sheet, tie);
+  const arrangement = sayArrangement(tie) ?? (result ? null : 'Date to be agreed');
+  return (
+    <Sheet title={tieTitle(sheet, tie)} onClose={onClose} footer={game && <RemindButton game={game} />} flush>
+      {SIDES.map((side) => {
+        const id = tie[`side${side}Id`];
+        return (
+          <ListRow
+            key={side}
+            icon={competition.format === 'singles' ? 'person' : 'groups'}
+            title={sideName(sheet, tie, side)}
+            detail={side === 'A' ? 'Challenger' : 'Opponent'}
+            onPress={id ? () => onFollow(id) : undefined}
+          />
+        );
+      })}
+      {result && <ListRow icon="check-circle" title={result} />}
+      {arrangement && (
+        <ListRow
+          icon="event"
+          title={arrangement}
+          detail={sayPlayBy(competition.playBy[tie.round]) ?? undefined}
+        />
+      )}
+    </Sheet>
+  );
+}

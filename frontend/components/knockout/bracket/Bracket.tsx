@@ -1,0 +1,134 @@
+import { type ReactNode, type Ref, useImperativeHandle } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  type Competition,
+  type Place,
+  type Tie,
+  currentTie,
+  isDecided,
+  pathOf,
+  readSheet,
+  roundsOf,
+} from '@bowls/domain/knockout';
+import { useRefreshControl } from '../../shell/Screen';
+import { RoundColumn } from './RoundColumn';
+import { RoundHeading } from './RoundHeading';
+import { RoundTabs } from './RoundTabs';
+import { useBracketView } from './useBracketView';
+
+export interface BracketHandle {
+  show: (place: Place) => void;
+}
+
+interface Props {
+  competition: Competition;
+  /** Whose way through the draw is picked out. */
+  entrantId: string | undefined;
+  /** The tie to open on and to ring. Without one the draw opens on the current round. */
+  marked: Tie | undefined;
+  onOpen: (tie: Tie) => void;
+  onRefresh: () => Promise<unknown>;
+  /** Goes under the draw, and is told whether the opening round is in view. */
+  below: (showsOpeningRound: boolean) => ReactNode;
+  ref: Ref<BracketHandle>;
+}
+
+/** The rounds side by side. Only the ties near the screen are drawn, however large the draw. */
+export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, below, ref }: Props) {
+  const sheet = readSheet(competition);
+  const rounds = roundsOf(competition.ties);
+  const path = pathOf(competition, entrantId);
+  const longestName = Math.max(...competition.entrants.map(({ label }) => label.length));
+
+  const wayInto = (round: number): Place =>
+    path.find((tie) => tie.round === round && !tie.isBye) ??
+    competition.ties.find((tie) => tie.round === round && !isDecided(tie)) ?? { round, slot: 0 };
+
+  const start = marked ?? wayInto(currentTie(competition)?.round ?? 0);
+  const { downRef, acrossRef, ...view } = useBracketView(rounds, longestName, start);
+  const { grid, layout, lead, show, onSwipe } = view;
+  const { column } = grid;
+  const refreshControl = useRefreshControl(onRefresh);
+  const isStill = useReducedMotion();
+  useImperativeHandle(ref, () => ({ show }));
+
+  const x = useSharedValue(lead * column);
+  const headings = useAnimatedStyle(() => ({ transform: [{ translateX: -x.get() }] }));
+  const onScrollAcross = useAnimatedScrollHandler(({ contentOffset }) => {
+    // A few pixels' grace, since a snap may come to rest just short.
+    const [before, now] = [x.get(), contentOffset.x].map((at) => Math.floor((at + 4) / column));
+    x.set(contentOffset.x);
+    if (now !== undefined && now !== before) scheduleOnRN(onSwipe, now);
+  });
+
+  return (
+    <>
+      <RoundTabs rounds={rounds} chosen={view.round} onChoose={(round) => show(wayInto(round))} />
+      <View style={styles.clip}>
+        <Animated.View style={[styles.headings, { width: view.sheetWidth }, headings]}>
+          {rounds.map(({ round, ties }, index) => (
+            <RoundHeading
+              key={round}
+              {...{ competition, round, ties }}
+              width={column}
+              isInView={index >= lead && index < lead + grid.across}
+            />
+          ))}
+        </Animated.View>
+      </View>
+      <ScrollView
+        ref={downRef}
+        role="region"
+        aria-label="The draw"
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onLayout={view.onLayout}
+        onScroll={({ nativeEvent }) => view.onScrollDown(nativeEvent.contentOffset.y)}
+        onContentSizeChange={view.onSheetMeasured}
+      >
+        <Animated.ScrollView
+          ref={acrossRef}
+          horizontal
+          // A browser snaps by the first, and a phone by the second.
+          pagingEnabled
+          snapToInterval={column}
+          disableIntervalMomentum
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={onScrollAcross}
+          style={styles.sheet}
+          contentContainerStyle={{ width: view.sheetWidth }}
+        >
+          {rounds.map(({ round, ties }, index) => (
+            <View key={round} style={{ width: column, height: layout.height }}>
+              {index >= lead && index <= lead + grid.across + 1 && (
+                <RoundColumn
+                  {...{ competition, sheet, ties, index, grid, layout, path, entrantId, onOpen }}
+                  from={view.from}
+                  to={view.to}
+                  markedId={marked?.id}
+                  departure={isStill ? undefined : view.departure}
+                />
+              )}
+            </View>
+          ))}
+        </Animated.ScrollView>
+        {below(lead === 0)}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  headings: { flexDirection: 'row' },
+  sheet: { flexGrow: 0 },
+});

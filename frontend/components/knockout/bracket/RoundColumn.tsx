@@ -1,0 +1,122 @@
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { clubClock } from '@bowls/domain/common';
+import {
+  type Competition,
+  SIDES,
+  type SheetReader,
+  type Tie,
+  gameOf,
+  hasWithdrawn,
+  isDecided,
+  isPast,
+  placeBefore,
+  sayPairing,
+  sayResult,
+  sideName,
+} from '@bowls/domain/knockout';
+import { Elbow } from './Elbow';
+import { GUTTER, type Grid, type Layout, isDrawn } from './layout';
+import { TieCard } from './TieCard';
+import { type Departure, MOVE_MS } from './useBracketView';
+
+interface Props {
+  competition: Competition;
+  sheet: SheetReader;
+  ties: Tie[];
+  index: number;
+  grid: Grid;
+  layout: Layout;
+  from: number;
+  to: number;
+  path: Tie[];
+  entrantId: string | undefined;
+  markedId: string | undefined;
+  departure: Departure | undefined;
+  onOpen: (tie: Tie) => void;
+}
+
+const arriving = (from: object): CSSAnimationProperties => ({
+  animationName: { from },
+  animationDuration: MOVE_MS,
+  animationTimingFunction: 'ease-out',
+});
+
+const LINES_ARRIVING = arriving({ opacity: 0 });
+
+/** One round's cards between `from` and `to`, and the lines that lead into them. */
+export function RoundColumn(props: Props) {
+  const { competition, sheet, ties, index, grid, layout, from, to, path, entrantId, departure } = props;
+  const isLate = isPast(
+    competition.playBy[ties[0]?.round ?? 0],
+    clubClock(new Date(), competition.timeZone).date,
+  );
+  const middleOf = ({ slot }: Tie, column = index) => layout.middles[column]?.[slot];
+
+  const branches = ties.flatMap((tie) => {
+    const y = middleOf(tie);
+    if (y === undefined || !isDrawn(tie)) return [];
+    const feeders = SIDES.flatMap((side) => {
+      const feeder = sheet.tieAt(placeBefore(tie, side));
+      const start = feeder && isDrawn(feeder) ? middleOf(feeder, index - 1) : undefined;
+      return feeder && start !== undefined ? { feeder, start } : [];
+    });
+    const reach = [y, ...feeders.map(({ start }) => start)];
+    return Math.max(...reach) < from || Math.min(...reach) > to ? [] : { tie, y, feeders };
+  });
+
+  function glide({ slot }: Tie, y: number) {
+    if (!departure) return undefined;
+    const was = departure.layout.middles[index]?.[slot];
+    const rise = was === undefined ? 0 : was + departure.shift.y - y;
+    const translateY = Math.abs(rise) > to - from ? 0 : rise;
+    return arriving({ opacity: 0.4, transform: [{ translateX: departure.shift.x }, { translateY }] });
+  }
+
+  return (
+    <>
+      <Animated.View style={[styles.lines, departure && LINES_ARRIVING]}>
+        {branches.map(({ tie, y, feeders }) => (
+          <Fragment key={tie.id}>
+            {feeders.map(({ feeder, start }) => (
+              <Elbow
+                key={feeder.id}
+                start={start}
+                end={y}
+                isLit={path.includes(feeder) && path.includes(tie)}
+              />
+            ))}
+          </Fragment>
+        ))}
+      </Animated.View>
+      {branches.map(({ tie, y }) => {
+        const height = tie.isBye ? grid.bye : grid.card;
+        return (
+          <Animated.View key={tie.id} style={[styles.card, { top: y - height / 2, height }, glide(tie, y)]}>
+            <TieCard
+              tie={tie}
+              grid={grid}
+              nameA={sideName(sheet, tie, 'A')}
+              nameB={sideName(sheet, tie, 'B')}
+              spoken={sayResult(sheet, tie) ?? sayPairing(sheet, tie)}
+              game={gameOf(competition, sheet, tie)}
+              isOverdue={isLate && !isDecided(tie)}
+              hasWithdrawal={SIDES.some((side) =>
+                hasWithdrawn(sheet.entrant(tie[`side${side}Id`]), tie.round),
+              )}
+              isRinged={tie.id === props.markedId}
+              litId={path.includes(tie) ? entrantId : undefined}
+              onOpen={props.onOpen}
+            />
+          </Animated.View>
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { position: 'absolute', top: 0, bottom: 0, width: GUTTER },
+  card: { position: 'absolute', left: GUTTER, right: 0 },
+});

@@ -1,0 +1,75 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { isDecided, roundName } from '@bowls/domain/knockout';
+import { Icon } from '../../common/Icon';
+import { Tappable } from '../../common/Tappable';
+import { Text } from '../../common/Text';
+import { TARGET, space, themed } from '../../theme';
+import type { Round } from './layout';
+
+interface Props {
+  rounds: Round[];
+  chosen: number;
+  onChoose: (round: number) => void;
+}
+
+export function RoundTabs({ rounds, chosen, onChoose }: Props) {
+  const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const [lefts, setLefts] = useState<Record<number, number>>({});
+  const finalRound = rounds.at(-1)?.round ?? chosen;
+
+  // Part of the tab before stays in view, to show that there is one.
+  const left = Math.max(0, (lefts[chosen] ?? 0) - TARGET * 1.5);
+  useEffect(() => strip.current?.scrollTo({ x: left }), [left]);
+
+  return (
+    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+      <View role="tablist" aria-label="Rounds" style={styles.tabs}>
+        {rounds.map(({ round, ties }) => {
+          const isChosen = round === chosen;
+          const name = roundName(round, finalRound);
+          return (
+            <Tappable
+              key={round}
+              role="tab"
+              aria-label={name}
+              aria-selected={isChosen}
+              onPress={() => onChoose(round)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setLefts((known) => ({ ...known, [round]: layout.x }))
+              }
+              style={[styles.tab, isChosen && styles.chosen]}
+            >
+              {ties.every(isDecided) && <Icon name="check" color={isChosen ? 'green' : 'quiet'} size={18} />}
+              <Text variant="label" color={isChosen ? 'green' : 'quiet'}>
+                {name}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.md },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingTop: 3,
+    borderBottomWidth: 3,
+    borderColor: colors.card,
+  },
+  chosen: { borderColor: colors.green },
+}));

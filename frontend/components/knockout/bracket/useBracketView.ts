@@ -1,0 +1,115 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollView, useWindowDimensions } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { Place } from '@bowls/domain/knockout';
+import { useTextScale } from '../../theme';
+import { type Layout, type Round, gridFor, layOut } from './layout';
+
+export const MOVE_MS = 260;
+
+/** Which tie the view was last brought to. After a swipe, `y` holds it at the height where it already was. */
+interface Anchor extends Place {
+  y?: number;
+}
+
+/** The view before a move, for the cards to glide from. */
+export interface Departure {
+  layout: Layout;
+  shift: { x: number; y: number };
+}
+
+/** Which round leads, how far down the sheet is, and so which part of it needs drawing. */
+export function useBracketView(rounds: Round[], longestName: number, start: Place) {
+  const window = useWindowDimensions();
+  const [{ width, height }, setSize] = useState({ width: window.width, height: window.height });
+  const [anchor, setAnchor] = useState<Anchor>(start);
+  const [scrolled, setScrolled] = useState<{ anchor: Anchor; y: number }>();
+  const [previous, setPrevious] = useState<{ layout: Layout; x: number; y: number }>();
+  const downRef = useRef<ScrollView>(null);
+  const acrossRef = useRef<Animated.ScrollView>(null);
+  const offset = useRef(0);
+
+  const firstRound = rounds[0]?.round ?? 0;
+  const grid = gridFor(width, rounds.length, useTextScale(), longestName);
+  const lastLead = rounds.length - grid.across;
+  const lead = Math.min(anchor.round - firstRound, lastLead);
+  const layout = layOut(rounds, lead, grid);
+
+  const column = layout.middles[anchor.round - firstRound] ?? [];
+  const middle = column.slice(anchor.slot).find((y) => y !== undefined) ?? layout.height;
+  const isNearTop = middle + grid.pitch < height;
+  const wanted = anchor.y === undefined ? (isNearTop ? 0 : middle - height / 3) : middle - anchor.y;
+  const top = Math.max(0, Math.min(wanted, layout.height - height));
+  const left = lead * grid.column;
+
+  useLayoutEffect(() => {
+    offset.current = top;
+    downRef.current?.scrollTo({ y: top, animated: false });
+  }, [anchor, top]);
+
+  // A swipe is still under the finger, and will come to rest by itself.
+  const restsAt = anchor.y === undefined ? left : undefined;
+  useLayoutEffect(() => {
+    if (restsAt !== undefined) acrossRef.current?.scrollTo({ x: restsAt, animated: false });
+  }, [anchor, restsAt]);
+
+  useEffect(() => {
+    const timer = previous && setTimeout(setPrevious, MOVE_MS * 2, undefined);
+    return () => clearTimeout(timer);
+  }, [previous]);
+
+  function moveTo(to: Anchor) {
+    setPrevious({ layout, x: left, y: offset.current });
+    setAnchor(to);
+  }
+
+  const step = grid.pitch * 2;
+  const y = scrolled?.anchor === anchor ? scrolled.y : top;
+  const slide = previous && restsAt !== undefined ? Math.sign(left - previous.x) * grid.pitch : 0;
+  const departure = previous && { layout: previous.layout, shift: { x: slide, y: top - previous.y } };
+
+  return {
+    downRef,
+    acrossRef,
+    grid,
+    layout,
+    lead,
+    departure,
+    round: anchor.round,
+    sheetWidth: lastLead * grid.column + width,
+    /** The part of the sheet to draw: what is in view, and enough either way that scrolling never outruns it. */
+    from: y - 2 * step,
+    to: y + height + 2 * step,
+    show: ({ round, slot }: Place) => moveTo({ round, slot }),
+
+    onLayout({ nativeEvent: { layout: size } }: LayoutChangeEvent) {
+      // A browser measures a screen that is behind another as nothing.
+      if (size.width > 0) setSize({ width: size.width, height: size.height });
+    },
+
+    onScrollDown(to: number) {
+      offset.current = to;
+      if (Math.abs(to - y) >= step / 2) setScrolled({ anchor, y: to });
+    },
+
+    /** A phone cannot scroll to content until it has measured it. */
+    onSheetMeasured() {
+      downRef.current?.scrollTo({ y: offset.current, animated: false });
+      if (restsAt !== undefined) acrossRef.current?.scrollTo({ x: restsAt, animated: false });
+    },
+
+    /** The leftmost round in view leads. The branch at the top of the screen stays there. */
+    onSwipe(to: number) {
+      const next = Math.max(0, Math.min(to, lastLead));
+      if (next === lead) return;
+      const leading = layout.middles[lead] ?? [];
+      const slot = leading.findIndex((at) => at !== undefined && at > offset.current);
+      const inView = slot < 0 ? leading.length - 1 : slot;
+      moveTo({
+        round: firstRound + next,
+        slot: Math.floor(inView * 2 ** (lead - next)),
+        y: grid.pitch / 2 + 6,
+      });
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { LIMITS, field } from '@bowls/domain/common';
+import type { Tie, TieEdit } from '@bowls/domain/knockout';
+import { arrangementForm, blankOr } from './arrangement';
+
+const score = z.string().transform(Number).pipe(field.wholeNumber(0, LIMITS.score));
+
+export const tieForm = arrangementForm.extend({
+  outcome: z.enum(['scored', 'awarded', 'scratched']),
+  scoreA: blankOr(score),
+  scoreB: blankOr(score),
+  winnerId: blankOr(z.string()),
+  note: blankOr(field.shortText),
+});
+
+export type TieValues = z.input<typeof tieForm>;
+export type CheckedTie = z.output<typeof tieForm>;
+
+export const valuesOf = (tie: Tie): TieValues => ({
+  outcome: tie.outcome ?? 'scored',
+  scoreA: String(tie.scoreA ?? ''),
+  scoreB: String(tie.scoreB ?? ''),
+  winnerId: tie.winnerId ?? '',
+  note: tie.note ?? '',
+  date: tie.date ?? '',
+  time: tie.time ?? '',
+  venue: tie.venue ?? '',
+});
+
+export const takesResult = (tie: Tie) => tie.sideAId !== null && tie.sideBId !== null && !tie.isAutomatic;
+
+/** Only the boxes on show count. Two blank scores mean that the tie is not played yet. */
+export function editOf(
+  tie: Tie,
+  { outcome, scoreA, scoreB, winnerId, note, ...arrangement }: CheckedTie,
+): TieEdit {
+  if (!takesResult(tie)) return arrangement;
+  if (outcome === 'scored') return { ...arrangement, scoreA, scoreB };
+  return { ...arrangement, outcome, note, ...(outcome === 'awarded' && { winnerId }) };
+}
