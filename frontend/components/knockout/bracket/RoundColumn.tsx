@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { clubClock } from '@bowls/domain/common';
 import {
   type Competition,
@@ -37,10 +37,10 @@ interface Props {
   onOpen: (tie: Tie) => void;
 }
 
-const arriving = (from: object): CSSAnimationProperties => ({
+const arriving = (from: ViewStyle) => ({
   animationName: { from },
   animationDuration: MOVE_MS,
-  animationTimingFunction: 'ease-out',
+  animationTimingFunction: 'ease-out' as const,
 });
 
 const LINES_ARRIVING = arriving({ opacity: 0 });
