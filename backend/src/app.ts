@@ -3,6 +3,7 @@ import { LIMITS } from '@bowls/domain/common';
 import type { Config } from './config';
 import { api } from './http/api';
 import { answerError } from './http/errors';
+import { type LogStream, loggerOptions } from './http/logging';
 import { protect } from './http/protect';
 import { serveWebApp } from './http/webApp';
 import { keepSendingDigests } from './mail/digests';
@@ -12,14 +13,15 @@ interface Options {
   /** The folder of the built web app. */
   webRoot?: string;
   now?: () => Date;
+  logStream?: LogStream;
   /** Runs before any route is added, for plugins that must see them all. */
   prepare?: (app: FastifyInstance) => Promise<unknown>;
 }
 
 /** The whole server, not yet listening. */
-export async function buildApp(config: Config, { webRoot, now, prepare }: Options = {}) {
+export async function buildApp(config: Config, { webRoot, now, logStream, prepare }: Options = {}) {
   const app = Fastify({
-    logger: { level: config.LOG_LEVEL },
+    logger: loggerOptions(config, logStream),
     bodyLimit: LIMITS.uploadBytes,
     trustProxy: config.TRUST_PROXY,
     // For receiving a request: long enough for an upload on a poor signal, and no longer.
