@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+
+async function addressCode({ post }, member) {
+  await member.post('/me/email/code');
+  return { body: { code: post.codeFor(member.email) } };
+}
+
+async function unsubscribeLink(scene, member) {
+  await member.post('/me/email/confirm', (await addressCode(scene, member)).body);
+  await member.put('/me/notice-settings', { emailOptIn: true });
+  return scene.context.db
+    .selectFrom('noticeSettings')
+    .select('unsubscribeToken as token')
+    .where('userId', '=', member.user.id)
+    .executeTakeFirstOrThrow();
+}
+
+export const NOTICE_REQUESTS = {
+  'GET /notifications': ['members'],
+  'GET /me/notice-settings': ['members'],
+  'PUT /me/notice-settings': ['members', () => ({ body: { pushOptIn: false } })],
+  'PUT /me/mutes/:id': ['members'],
+  'DELETE /me/mutes/:id': ['members'],
+  'POST /me/email/code': ['members'],
+  'POST /me/email/confirm': ['members', addressCode],
+  'GET /unsubscribe/:token': ['anyone', unsubscribeLink],
+  'POST /unsubscribe/:token': ['anyone', unsubscribeLink],
+  'GET /events': ['members'],
+  'PUT /events/:id/topics': [
+    'members',
+    ({ club }) => ({ id: randomUUID(), body: { topics: [`club:${club.id}`] } }),
+  ],
+};
