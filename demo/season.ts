@@ -1,5 +1,6 @@
 import type { Club } from '@bowls/domain/clubs';
 import { type Setting, newMember } from '../tools/client';
+import { enterAssociation } from './association';
 import { enterFixtures } from './fixtures';
 import { enterCompetitions } from './knockout';
 import { enterLeagues } from './leagues';
@@ -12,6 +13,7 @@ const PARTS: ((setting: Setting) => Promise<unknown>)[] = [
   enterFixtures,
   enterLiveEvents,
   enterScorecards,
+  enterAssociation,
 ];
 
 /** A made-up club with a season under way, entered through the API as its secretary would. */
