@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { signIn } from '../tools/browser';
 import { newMember } from '../tools/client';
+import { button } from './support/find';
 import { expect, test } from './support/test';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 1: a new account picks a club, then Home shows its empty states', async ({
   page,

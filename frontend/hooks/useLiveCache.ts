@@ -8,9 +8,11 @@ export function useLiveCache() {
   usePushMessages(({ event, data }) => {
     if (event === 'change') acceptChange(client, data);
     if (event === 'list') void client.invalidateQueries({ queryKey: clubListKey(data.clubId, data.list) });
-    if (event === 'account') void client.invalidateQueries({ queryKey: ['me'] });
     // The network may claim to be up. If these fail too, each screen says how old its copy is.
     if (event === 'lost') void client.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+    // Lists too, since they hold drafts only for admins.
+    if (event === 'account')
+      for (const key of ['me', 'list']) void client.invalidateQueries({ queryKey: [key] });
     if (event === 'ready') {
       // Back in touch. Open items are told their revisions; anything else may have moved on unheard.
       void client.invalidateQueries(

@@ -18,4 +18,8 @@ export const signatureShelf = {
     const file = fileOf(userId, name);
     if (file.exists) file.delete();
   },
+  async removeAll(userId: string) {
+    const folder = folderOf(userId);
+    if (folder.exists) folder.delete();
+  },
 };

@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { ownerProof } from '@bowls/domain/accounts';
 import { useMe } from '@/hooks/useMe';
 import { useSubmit } from '@/hooks/useSubmit';
-import { signOut } from '@/services/accounts';
-import { api } from '@/services/api';
+import { deleteAccount } from '@/services/deleteAccount';
 import { confirm } from '@/store/confirm';
+import { useUserId } from '@/store/session';
 import { toast } from '@/store/toasts';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -14,13 +14,13 @@ import { SubmitBar } from '../forms/SubmitBar';
 import { Screen } from '../shell/Screen';
 
 export function DeleteAccountPage() {
+  const userId = useUserId();
   const hasPassword = useMe().data?.hasPassword ?? true;
   const form = useForm({ resolver: zodResolver(ownerProof), defaultValues: { currentPassword: '' } });
-  const deleting = useSubmit(form, async (proof) => {
+  const deleting = useSubmit(form, async ({ currentPassword }) => {
     const question = { title: 'Delete your account?', message: "This can't be undone." };
     if (!(await confirm({ ...question, action: 'Delete for good', danger: true }))) return;
-    await api.post('/me/delete', proof);
-    await signOut();
+    await deleteAccount(userId, currentPassword);
     toast.good('Your account has been deleted');
   });
   return (
@@ -33,7 +33,7 @@ export function DeleteAccountPage() {
         <ListRow
           icon="person-remove"
           title="What goes"
-          detail="Your name, email address, password and follows, and this device's reminders and archive."
+          detail="Your name, email address, password and follows, and the reminders and scorecards on this device."
         />
         <ListRow
           icon="emoji-events"

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { Button } from '../common/Button';
+import { space } from '../theme';
 import { useClubAction } from './queries';
 
 interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'kind'> {
@@ -11,5 +12,14 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'kind'> {
 /** A list row's button for changing clubs or rights, with a spinner of its own. */
 export function RowButton({ label, kind = 'plain', about, action }: Props) {
   const { run, busy } = useClubAction(action);
-  return <Button kind={kind} label={label} aria-label={`${label} ${about}`} onPress={run} busy={busy} />;
+  return (
+    <Button
+      kind={kind}
+      label={label}
+      aria-label={`${label} ${about}`}
+      onPress={run}
+      busy={busy}
+      style={{ marginVertical: space.xs }}
+    />
+  );
 }

@@ -73,7 +73,7 @@ function ZoneSheet({ onChange, onClose }: Pick<Props, 'onChange'> & { onClose: (
   return (
     <SearchSheet
       title="Choose a time zone"
-      label="A big city on your clock"
+      label="Search for a big city near you"
       whenNone="Nothing matches. Try the capital, or the name of the country."
       {...{ typed, setTyped, query, onClose }}
       onPick={onChange}

@@ -1,1 +1,1 @@
-module.exports = () => globalThis.server.close();
+module.exports = () => Promise.all([globalThis.server, ...globalThis.providers].map((each) => each.close()));

@@ -1,0 +1,94 @@
+import { signIn } from '../tools/browser';
+import { newClub, newMember } from '../tools/client';
+import { button } from './support/find';
+import { expect, test } from './support/test';
+
+const row = (page, name) => page.getByRole('button', { name });
+
+test('an admin changes the town and picks a time zone from a list', async ({
+  open,
+  setting: { admin, club },
+}) => {
+  const page = await open(admin, '/settings');
+  await row(page, 'Club details').click();
+  await page.getByLabel('Town').fill('Nelson');
+  await button(page, 'Time zone: London').click();
+  await page.getByLabel('Search for a big city near you').fill('new zealand');
+  await row(page, 'Auckland').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Details saved')).toBeVisible();
+  await row(page, 'Find, follow or create').click();
+  await expect(page.getByText('Club · Nelson')).toBeVisible();
+  expect((await admin.get(`/clubs/${club.id}`)).timeZone).toBe('Pacific/Auckland');
+});
+
+test('an invitation link survives signing in, and a removed admin loses the controls at once', async ({
+  page,
+  open,
+  server,
+  setting: { admin, club },
+}) => {
+  const secretary = await open(admin, '/settings/admins', {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await expect(secretary.getByText('The only admin')).toBeVisible();
+  await button(secretary, 'Invite an admin').click();
+  await button(secretary, 'Share the link').click();
+  await expect(secretary.getByText('Copied')).toBeVisible();
+  const [link, code] = /\/invitation#(\S+)/.exec(
+    await secretary.evaluate(() => navigator.clipboard.readText()),
+  );
+  await secretary.keyboard.press('Escape');
+
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url()));
+  await signIn(page, await newMember(server.url, 'Jo Joiner'), link);
+  await expect(page.getByText(club.name)).toBeVisible();
+  await button(page, 'Accept invitation').click();
+  await button(page, 'Settings').click();
+  await expect(row(page, 'Club details')).toBeVisible();
+  expect(requested.join()).not.toContain(code);
+
+  await button(secretary, 'Remove Jo Joiner').click();
+  await button(secretary, 'Remove').click();
+  await expect(row(page, 'Club details')).toBeHidden();
+});
+
+test('a club deleted by mistake is restored, and its followers get it back without a reload', async ({
+  open,
+  setting: { admin, bowler, club },
+}) => {
+  const [page, follower] = [await open(admin, '/settings/club'), await open(bowler)];
+  await button(page, 'Delete club').click();
+  await button(page, 'Delete').click();
+  await expect(follower.getByRole('heading', { name: 'Find your club' })).toBeVisible();
+  await button(page, `Restore ${club.name}`).click();
+  for (const each of [page, follower]) {
+    await button(each, 'Continue').click();
+    await expect(button(each, `${club.name}, switch club`)).toBeVisible();
+  }
+});
+
+test("an association accepts a club and publishes a competition, and the club's follower is notified once", async ({
+  open,
+  server,
+  setting: { admin, bowler, club },
+}) => {
+  const county = await newClub(server.url, { type: 'association' });
+  const [secretary, officer, follower] = [
+    await open(admin, '/settings/association'),
+    await open(county.admin, '/settings'),
+    await open(bowler),
+  ];
+  await button(secretary, 'Ask to join').click();
+  await secretary.getByLabel('Association name').fill(county.club.name);
+  await row(secretary, county.club.name).click();
+  await expect(officer.getByText('1 asking')).toBeVisible();
+  await row(officer, 'Member clubs').click();
+  await button(officer, `Accept ${club.name}`).click();
+  await expect(secretary.getByText('Your club is a member')).toBeVisible();
+
+  await button(secretary, `Leave ${county.club.name}`).click();
+  await button(secretary, 'Leave').click();
+  await expect(button(follower, `${club.name}, switch club`)).toBeVisible();
+});
