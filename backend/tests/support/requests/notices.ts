@@ -15,8 +15,14 @@ async function unsubscribeLink(scene, member) {
     .executeTakeFirstOrThrow();
 }
 
+const upToFirst = () => ({ body: { upTo: '1' } });
+
 export const NOTICE_REQUESTS = {
   'GET /notifications': ['members'],
+  'GET /notifications/unread': ['members'],
+  'PUT /notifications/:id/read': ['members', () => ({ id: '1' })],
+  'PUT /notifications/read': ['members', upToFirst],
+  'PUT /notifications/shown': ['members', upToFirst],
   'GET /me/notice-settings': ['members'],
   'PUT /me/notice-settings': ['members', () => ({ body: { pushOptIn: false } })],
   'PUT /me/mutes/:id': ['members'],
