@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { Setting } from '../tools/client';
+import { publishedFixtures } from '../tools/fixtureLists';
 import { daysFromToday } from './days';
 
 const SEASON = [
@@ -15,16 +15,14 @@ const SEASON = [
   [58, null, 'Closing of the green', 'home', null],
 ] as const;
 
-export const enterFixtures = ({ admin, club }: Setting) =>
-  admin.put(`/fixture-lists/${randomUUID()}`, {
-    clubId: club.id,
-    season: new Date().getFullYear(),
-    rows: SEASON.map(([days, time, opponent, homeAway, venue]) => ({
-      id: randomUUID(),
+export const enterFixtures = (setting: Setting) =>
+  publishedFixtures(
+    setting,
+    SEASON.map(([days, time, opponent, homeAway, venue]) => ({
       date: daysFromToday(days),
       time,
       opponent,
       homeAway,
       venue,
     })),
-  });
+  );

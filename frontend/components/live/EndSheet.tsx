@@ -7,9 +7,9 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { api } from '@/services/api';
 import { acceptChange } from '@/services/items';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { ShotsPad } from '../forms/ShotsPad';
+import { SubmitBar } from '../forms/SubmitBar';
 
 interface Props {
   path: string;
@@ -26,7 +26,7 @@ export function EndSheet({ path, game, onClose }: Props) {
     defaultValues: { endNo: game.ends.length + 1, shotsA: 0, shotsB: 0 },
   });
   const [endNo, shotsA, shotsB] = useWatch({ control: form.control, name: ['endNo', 'shotsA', 'shotsB'] });
-  const { submit, busy, problem } = useSubmit(form, async (end) => {
+  const saving = useSubmit(form, async (end) => {
     refuseIfBlank(end);
     acceptChange(client, (await api.post<{ change: Change }>(path, end)).change);
     onClose();
@@ -42,14 +42,12 @@ export function EndSheet({ path, game, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <Banner message={problem} />
           {shotsA > 0 && shotsB > 0 && (
             <Banner tone="warning" message="Both sides have shots. Tap a number again to take it off." />
           )}
-          <Button
+          <SubmitBar
             label={shotsA + shotsB > 0 ? `Save ${sayShots({ shotsA, shotsB })}` : 'Save'}
-            onPress={submit}
-            busy={busy}
+            {...saving}
           />
         </>
       }

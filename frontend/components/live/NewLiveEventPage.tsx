@@ -11,14 +11,15 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { newId } from '@/lib/ids';
 import { api } from '@/services/api';
 import { acceptItem } from '@/services/items';
-import { Banner } from '../common/Banner';
 import { Button, IconButton } from '../common/Button';
 import { Card } from '../common/Card';
-import { Row } from '../common/layout';
+import { Column, Row } from '../common/layout';
 import { Text } from '../common/Text';
 import { TextField } from '../forms/fields';
+import { SubmitBar } from '../forms/SubmitBar';
 import { ClubGate } from '../shell/ClubGate';
 import { Screen } from '../shell/Screen';
+import { useIsWide } from '../theme';
 
 const TITLE = 'New live event';
 const BLANK_GAME = { sideA: '', sideB: '' };
@@ -33,6 +34,7 @@ export function NewLiveEventPage() {
 
 function EventForm({ club }: { club: Club }) {
   const client = useQueryClient();
+  const wide = useIsWide();
   const [id] = useState(newId);
   const form = useForm({
     resolver: zodResolver(liveEventDetails),
@@ -41,7 +43,7 @@ function EventForm({ club }: { club: Club }) {
   const { control } = form;
   const { fields: games, append, remove } = useFieldArray({ control, name: 'games' });
   const leave = useLeaveGuard(useFormState({ control }).isDirty);
-  const { submit, busy, problem } = useSubmit(form, async (details) => {
+  const saving = useSubmit(form, async (details) => {
     acceptItem(client, await api.post<LiveEvent>('/live-events', { ...details, id, clubId: club.id }));
     leave(() => router.replace(`/live-events/${id}`));
   });
@@ -51,12 +53,7 @@ function EventForm({ club }: { club: Club }) {
       title={TITLE}
       subtitle={club.name}
       parent="/live"
-      footer={
-        <>
-          <Banner message={problem} />
-          <Button icon="sensors" label="Go live" onPress={submit} busy={busy} />
-        </>
-      }
+      footer={<SubmitBar label="Go live" {...saving} />}
     >
       <Card>
         <TextField
@@ -76,11 +73,11 @@ function EventForm({ club }: { club: Club }) {
               <IconButton icon="close" label={`Remove game ${index + 1}`} onPress={() => remove(index)} />
             )}
           </Row>
-          <Row wrap>
+          <Column style={wide && { flexDirection: 'row' }}>
             {(['A', 'B'] as const).map((side) => (
               <TextField
                 key={side}
-                grow
+                grow={wide}
                 control={control}
                 name={`games.${index}.side${side}`}
                 label={`Side ${side}`}
@@ -88,7 +85,7 @@ function EventForm({ club }: { club: Club }) {
                 autoCapitalize="words"
               />
             ))}
-          </Row>
+          </Column>
         </Card>
       ))}
       {games.length < LIMITS.liveGames ? (

@@ -1,0 +1,91 @@
+import { button } from './support/find';
+import { expect, test } from './support/test';
+
+async function afterTwoEnds({ admin, club }) {
+  const games = [{ sideA: 'Ann', sideB: 'Bob' }];
+  const event = await admin.post('/live-events', { clubId: club.id, title: 'Finals day', games });
+  const path = `/live-events/${event.id}`;
+  const addEnd = (endNo, shotsA, shotsB) =>
+    admin.post(`${path}/games/${event.games[0].id}/ends`, { endNo, shotsA, shotsB });
+  await addEnd(1, 1, 0);
+  await addEnd(2, 0, 4);
+  return { path, addEnd };
+}
+
+test('acceptance 6: a listener is notified of end 3, and the feed shows it', async ({ open, setting }) => {
+  const { path, addEnd } = await afterTwoEnds(setting);
+  const [bowler, admin] = [await open(setting.bowler, '/live'), await open(setting.admin, path)];
+  await bowler.getByRole('button', { name: 'Finals day' }).click();
+  await button(bowler, 'Listen').click();
+  await expect(button(bowler, 'Stop listening')).toBeEnabled();
+  await expect(bowler.getByRole('button', { name: /Add end|Undo|End event|More/ })).toHaveCount(0);
+
+  await button(admin, 'Add end 3: Ann v Bob').click();
+  await button(admin, '2 shots to Ann').click();
+  await button(admin, 'Save 2–0').click();
+  const messages = bowler.getByRole('log', { name: 'Messages' });
+  await expect(messages).toContainText('End 3 (2–0): Ann 3–4 Bob', { timeout: 10_000 });
+  await expect(bowler.getByRole('rowheader', { name: 'End 3' })).toBeVisible();
+  await expect(bowler.getByRole('cell', { name: 'Ann 2, total 3' })).toBeVisible();
+
+  await button(bowler, 'Stop listening').click();
+  await expect(button(bowler, 'Listen')).toBeEnabled();
+  await addEnd(4, 1, 0);
+  await expect(bowler.getByRole('rowheader', { name: 'End 4' })).toBeVisible();
+  await expect(messages).not.toContainText('End 4');
+});
+
+test('where the stream cannot connect, an open event is fetched again every 10 seconds', async ({
+  open,
+  setting,
+}) => {
+  const { path, addEnd } = await afterTwoEnds(setting);
+  const page = await open(setting.bowler, path, { serviceWorkers: 'block' });
+  await page.route('**/api/events*', (route) => route.abort());
+  await page.clock.install();
+  await page.reload();
+  await page.waitForLoadState('networkidle');
+  await expect(page.getByRole('rowheader', { name: 'End 2' })).toBeVisible();
+  await addEnd(3, 2, 0);
+  await page.clock.runFor(10_000);
+  await expect(page.getByRole('rowheader', { name: 'End 3' })).toBeVisible();
+});
+
+test('an admin publishes several games in one step, with mistakes shown beside their boxes', async ({
+  open,
+  setting,
+}) => {
+  const page = await open(setting.admin, '/live');
+  await button(page, 'Create live event').click();
+  await page.getByLabel('Title').fill('Finals day');
+  for (let games = 1; games < 8; games++) await button(page, 'Add another game').click();
+  await expect(button(page, 'Add another game')).toHaveCount(0);
+  for (let game = 8; game > 2; game--) await button(page, `Remove game ${game}`).click();
+  await page.getByLabel('Side A of game 1').fill('Ann');
+  await page.getByLabel('Side B of game 1').fill('Bob');
+  await page.getByLabel('Side A of game 2').fill('Cy');
+  await button(page, 'Go live').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a player or team');
+  await page.getByLabel('Side B of game 2').fill('Di');
+  await button(page, 'Go live').click();
+
+  await button(page, 'Add end 1: Cy v Di').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose the shots for the side that scored.');
+  await button(page, '8 shots to Di').click();
+  await button(page, 'Save 0–8').click();
+  await expect(button(page, 'Add end 2: Cy v Di')).toBeVisible();
+  await expect(button(page, 'Add end 1: Ann v Bob')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: 'Finals day' })).toContainText('Di8');
+});
+
+test('an end that another admin has just entered is not added a second time', async ({ open, setting }) => {
+  const { path, addEnd } = await afterTwoEnds(setting);
+  const page = await open(setting.admin, path);
+  await button(page, 'Add end 3: Ann v Bob').click();
+  await addEnd(3, 2, 0);
+  await button(page, '1 shot to Ann').click();
+  await button(page, 'Save 1–0').click();
+  await expect(page.getByRole('alert')).toHaveText('End 3 has already been entered. The next is end 4.');
+});
