@@ -9,6 +9,7 @@ import type { Client } from './client';
 export async function listen(member: Client, lastEventId?: string) {
   const id = randomUUID();
   let request: ClientRequest;
+  let onNotice: ((notice: Notice) => void) | undefined;
   const stream = {
     notices: [] as Notice[],
     changes: [] as Change[],
@@ -16,6 +17,7 @@ export async function listen(member: Client, lastEventId?: string) {
     events: [] as string[],
     lastEventId,
     ended: false,
+    nextNotice: () => new Promise<Notice>((resolve) => (onNotice = resolve)),
     watch: (...topics: string[]) => member.put(`/events/${id}/topics`, { topics }),
     close: () => void request.destroy(),
   };
@@ -26,7 +28,11 @@ export async function listen(member: Client, lastEventId?: string) {
         stream.lastEventId = eventId ?? stream.lastEventId;
         stream.events.push(event ?? '');
         if (event === 'ready') ready();
-        if (event === 'notice') stream.notices.push(JSON.parse(data));
+        if (event === 'notice') {
+          const notice: Notice = JSON.parse(data);
+          stream.notices.push(notice);
+          onNotice?.(notice);
+        }
         if (event === 'change') stream.changes.push(JSON.parse(data));
       },
     });

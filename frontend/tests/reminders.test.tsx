@@ -6,9 +6,10 @@ import { Platform } from 'react-native';
 import { fixtureGame } from '@bowls/domain/fixtures';
 import { tieGame } from '@bowls/domain/knockout';
 import { leagueGame } from '@bowls/domain/league';
+import { refreshReminders } from '@/services/reminders/background';
 import { scheduleAlerts } from '@/services/reminders/schedule';
 import { addReminder, currentReminders } from '@/store/reminders';
-import { beginSession } from '@/store/session';
+import { beginSession, useSession } from '@/store/session';
 import { publishedCompetition } from '../../tools/competitions';
 import { publishedFixtures } from '../../tools/fixtureLists';
 import { launch, newClub, tap, url } from './support/app';
@@ -103,6 +104,16 @@ test('alerts outlive the app, and follow a fixture that was moved while it was c
   await admin.delete(rowPath);
   await expectAlerts([]);
   expect(currentReminders()).toEqual([]);
+});
+
+test('a closed app moves its alerts when the system lets it run', async () => {
+  const { admin, list, rowPath } = await remindedOfThursday();
+  await expectAlerts(THURSDAY_ALERTS);
+  screen.unmount();
+  useSession.setState({ session: null });
+  await admin.put(rowPath, { ...list.rows[0], time: '18:30' });
+  await refreshReminders();
+  expect(pendingTimes()).toEqual(['2027-05-06T07:00', '2027-05-06T16:30']);
 });
 
 test("a tie's alerts follow it from its play-by date to its agreed time, and go when it is played", async () => {

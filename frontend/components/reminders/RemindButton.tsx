@@ -5,7 +5,6 @@ import { askPermission } from '@/store/permission';
 import { addReminder, removeReminder, useReminders } from '@/store/reminders';
 import { toast } from '@/store/toasts';
 import { Button, IconButton } from '../common/Button';
-import { silenceOf } from './silence';
 
 interface Props {
   game: Game;
@@ -34,9 +33,10 @@ async function setReminder(game: Game) {
   const asking = askPermission();
   // A browser's prompt may never be answered, and its alerts show in the page regardless.
   const inBrowser = Platform.OS === 'web';
-  const silence = !inBrowser && silenceOf(await asking);
+  const isSilenced = !inBrowser && (await asking) !== 'granted';
   const count = alertsFor(game, new Date()).length;
-  if (silence) toast.warning(silence);
+  if (isSilenced)
+    toast.warning('Saved, but it will not alert you until notifications are allowed for this app.');
   else if (count === 0) toast.warning('This game is too soon for any alert.');
   else toast.good(`${counted(count, 'alert')} set${inBrowser ? ', shown while this app is open' : ''}`);
 }

@@ -6,7 +6,6 @@ import { type Game, stillToCome } from '@bowls/domain/reminders';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { appPath } from '@/lib/navigation';
 import { syncReminders } from '@/services/reminders/sync';
-import { usePermission } from '@/store/permission';
 import { removeReminder, useReminders } from '@/store/reminders';
 import { toast } from '@/store/toasts';
 import { Banner } from '../common/Banner';
@@ -15,13 +14,12 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { PermissionBanner } from '../notices/PermissionBanner';
 import { Screen } from '../shell/Screen';
-import { silenceOf } from './silence';
 
 export function RemindersPage() {
   const client = useQueryClient();
   const online = useIsOnline();
-  const permission = usePermission();
   const games = stillToCome(useReminders(), new Date());
   return (
     <Screen title="Reminders" parent="/fixtures" onRefresh={async () => online && syncReminders(client)}>
@@ -38,7 +36,7 @@ export function RemindersPage() {
         </EmptyState>
       ) : (
         <>
-          <Banner tone="warning" message={silenceOf(permission)} />
+          <PermissionBanner />
           <Card flush>
             {games.map((game) => (
               <ReminderRow key={game.id} game={game} />
