@@ -23,8 +23,10 @@ export function RemindersPage() {
   const games = stillToCome(useReminders(), new Date());
   return (
     <Screen title="Reminders" parent="/fixtures" onRefresh={async () => online && syncReminders(client)}>
-      {Platform.OS === 'web' && (
+      {Platform.OS === 'web' ? (
         <Banner tone="plain" message="In a browser, alerts show only while this app is open." />
+      ) : (
+        <PermissionBanner />
       )}
       {games.length === 0 ? (
         <EmptyState
@@ -36,7 +38,6 @@ export function RemindersPage() {
         </EmptyState>
       ) : (
         <>
-          <PermissionBanner />
           <Card flush>
             {games.map((game) => (
               <ReminderRow key={game.id} game={game} />
