@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from '../common/layout';
 import { Text } from '../common/Text';
-import { TARGET, radius, space, themed, type } from '../theme';
+import { TARGET, radius, space, themed, type, useTextScale } from '../theme';
 
 export interface LabelProps {
   label: string;
@@ -22,8 +22,9 @@ export function Labelled({
   grow,
   children,
 }: LabelProps & { children: ReactNode }) {
+  const flexBasis = 140 * useTextScale();
   return (
-    <Column gap="xs" style={grow && { flexGrow: 1, flexBasis: 140, alignSelf: 'flex-start' }}>
+    <Column gap="xs" style={grow && { flexGrow: 1, flexBasis, alignSelf: 'flex-start' }}>
       {!hideLabel && (
         <Text variant="label" aria-hidden>
           {label}
