@@ -3,7 +3,7 @@ import type { FixtureEdit, ImportPreview, Meeting, TeamFinder } from '@bowls/dom
 import { type Column, type Columns, findColumns } from './columns';
 import { type Cells, isBlank, looksLikeScore, readResult } from './result';
 import type { Sheet } from './sheets';
-import { type TypedDate, parseDate, readTime, seasonYears, settleDate } from './when';
+import { type TypedDate, dayFirstNote, parseDate, readTime, seasonYears, settleDate } from './when';
 
 /** One line of a sheet: the fixture that it describes, or what is wrong with it. */
 export type Reading = { line: number; edit: Meeting & FixtureEdit; isDateAbove: boolean } | Problem;
@@ -13,6 +13,7 @@ type Problem = ImportPreview['problems'][number];
 const VERSUS = /\s(?:v|vs|versus)\.?\s/i;
 const NO_OPPONENT = /^(bye|rest|free|free week|no game|blank)$/i;
 const DITTO = /^(["”]|ditto)$/i;
+const WEEK_NUMBER = /^(week|wk|round) ?\d+\W*/i;
 const MOST_NAMED = 12;
 
 export function orProblem<Value>(line: number, read: () => Value): Value | Problem {
@@ -46,15 +47,19 @@ interface GameRow {
   cell: Cells;
   /** Its own, or the one above it. */
   date?: TypedDate;
+  /** Its date is another game's, which is less sure than one standing over a block of games. */
+  isDateAbove: boolean;
 }
 
 /** Tells the rows that are games from headings, dates over a block of games, rests and remarks. */
-function sortRows({ rows }: Sheet, teams: TeamFinder, dateIn: typeof parseDate) {
+function sortRows({ rows }: Sheet, teams: TeamFinder) {
+  const dateIn = remembering(parseDate);
   const games: GameRow[] = [];
   const remarks: number[] = [];
   const unread = new Set<string>();
   let columns: Columns | undefined;
   let date: TypedDate | undefined;
+  let gameDatedOn: number | undefined;
 
   for (const { line, cells } of rows) {
     const isListed = columns && teams.find(cellsOf(columns, cells)('home'));
@@ -69,11 +74,14 @@ function sortRows({ rows }: Sheet, teams: TeamFinder, dateIn: typeof parseDate) 
     // A game in the wrong columns must be reported, not passed over.
     const isGame = !isRemark || cells.some(teams.find) || teams.mentionedIn(cells.join()) > 1;
     const dateCell = isGame ? cell('date') : cell('date') || first;
-    if (dateCell && !DITTO.test(dateCell)) date = dateIn(dateCell);
+    if (dateCell && !DITTO.test(dateCell)) {
+      date = dateIn(dateCell.replace(WEEK_NUMBER, ''));
+      gameDatedOn = isGame ? line : undefined;
+    }
 
     if (!isGame && !date) remarks.push(line);
     if (!isGame || sides.some((name) => NO_OPPONENT.test(name) && !teams.find(name))) continue;
-    games.push({ line, cell, date });
+    games.push({ line, cell, date, isDateAbove: (gameDatedOn ?? line) < line });
     for (const index of columns.spare)
       if (!isBlank(cells[index] ?? '')) unread.add(columns.headings[index] ?? '');
   }
@@ -85,17 +93,14 @@ const listed = (some: (string | number)[]) =>
 
 /** Reads every row from the first headings down. Undefined if the sheet has no headings. */
 export function readFixtureRows(sheet: Sheet, teams: TeamFinder, season: number | undefined) {
-  const dateIn = remembering(parseDate);
   const timeIn = remembering(readTime);
-  const sorted = sortRows(sheet, teams, dateIn);
+  const sorted = sortRows(sheet, teams);
   if (!sorted) return undefined;
   const { games, remarks, unread } = sorted;
-  const { yearOf, note } = seasonYears(
-    games.flatMap(({ date }) => date ?? []),
-    season,
-  );
+  const dates = games.flatMap(({ date }) => date ?? []);
+  const { yearOf, note } = seasonYears(dates, season);
 
-  function read({ line, cell, date }: GameRow): Reading {
+  function read({ line, cell, date, isDateAbove }: GameRow): Reading {
     const [home, away] = [teamIn(cell, 'home', teams), teamIn(cell, 'away', teams)];
     if (!date) {
       const fault = cell('date') ? `“${cell('date')}” is not a date.` : 'There is no date.';
@@ -113,12 +118,13 @@ export function readFixtureRows(sheet: Sheet, teams: TeamFinder, season: number 
       away,
       ...readResult(cell),
     };
-    return { line, edit, isDateAbove: !dateIn(cell('date')) };
+    return { line, edit, isDateAbove };
   }
 
   const readings = games.map((game) => orProblem(game.line, () => read(game)));
   const notes = [
     note,
+    dayFirstNote(dates),
     readings.some((one) => 'edit' in one && one.isDateAbove) &&
       'Lines with no date take the date above them.',
     unread.length > 0 && `Columns that were not read: ${listed(unread)}.`,

@@ -18,8 +18,8 @@ const MAX_COLUMNS = 100;
 const LONGEST_CELL = 2 * LIMITS.name;
 const ROWS_ABOVE_HEADINGS = 50;
 
-// Left to choose among all the world's encodings, the detector takes a short English file for anything.
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
+// Preferred in this order, whatever their scores: the detector's first choice for English with one "é" in UTF-8 is Latin-1.
+const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8'];
 
 /** A spreadsheet shows "'=A" as "=A": the mark only stops it being taken for a formula. */
 const tidy = (cell: string) =>
@@ -44,7 +44,8 @@ function sheetOf(name: string, grid: string[][], linesIn: (cells: string[]) => n
 }
 
 function textSheet(bytes: Buffer) {
-  const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name ?? 'UTF-8';
+  const possible: string[] = chardet.analyse(bytes).map(({ name }) => name);
+  const encoding = ENCODINGS.find((name) => possible.includes(name)) ?? 'windows-1252';
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const parse = (delimiter: string, preview = 0) => Papa.parse<string[]>(text, { delimiter, preview }).data;
   // Titles mislead Papa's own guess. The separator is whichever one reveals the headings.

@@ -47,6 +47,8 @@ export interface TypedDate {
   month: number;
   day: number;
   weekday?: string;
+  /** Written all in figures, with a day that could be a month. */
+  isAmbiguous: boolean;
   /** A time that was typed in the same cell. */
   clock?: string;
 }
@@ -66,14 +68,24 @@ export function parseDate(typed: string): TypedDate | undefined {
 
   const day = read.get('day') ?? 0;
   // Chrono would rescue 5/13 as May, in a file whose 5/6 it had just read as June.
-  if (/^\d\d?[/-]\d/.test(text) && parseInt(text) !== day) return undefined;
+  const isInFigures = /^\d\d?[/-]\d/.test(text);
+  if (isInFigures && parseInt(text) !== day) return undefined;
   return {
     year: read.isCertain('year') ? read.get('year') : null,
     month: read.get('month') ?? 0,
     day,
     weekday: WEEKDAY.exec(typed)?.[0],
+    isAmbiguous: isInFigures && day <= 12,
     clock: clock && !/^0?0:00/.test(clock[1] ?? '') ? clock[1] : undefined,
   };
+}
+
+/** With no day past the 12th, nothing shows that a file was not written month first. */
+export function dayFirstNote(dates: TypedDate[]) {
+  const example = dates.find(({ day, month }) => day !== month);
+  if (!example || !dates.every(({ isAmbiguous, weekday }) => isAmbiguous && !weekday)) return undefined;
+  const { day, month } = example;
+  return `Dates are read day first, so ${day}/${month} is ${format(new Date(2000, month - 1, day), 'd MMMM')}.`;
 }
 
 /** Gives a year to dates that have none. A list that runs from autumn into January is a winter season. */

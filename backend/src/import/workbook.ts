@@ -43,7 +43,7 @@ function cellsSpanned(xml: string) {
   if (!xml.includes('sheetData')) return 0;
   let rows = 0;
   let columns = 1;
-  for (const [, letters = '', row] of xml.matchAll(/\br\s*=\s*["']([A-Z]{0,3})([^"']{0,20})/g)) {
+  for (const [, letters = '', row] of xml.matchAll(/(?<!xmlns:)\br\s*=\s*["']([A-Z]{0,3})([^"']{0,20})/g)) {
     rows = Math.max(rows, Number(row));
     columns = Math.max(
       columns,

@@ -1,4 +1,4 @@
-import { sayFullDate, sayInstant } from '@bowls/domain/common';
+import { LIMITS, sayFullDate, sayInstant } from '@bowls/domain/common';
 import {
   type Fixture,
   type LeagueWithTable,
@@ -99,8 +99,8 @@ export function leaguePdf(league: LeagueWithTable, club: string) {
 
     const inFixtures = flow(() => addPage('Fixtures and results'), inNotes(0) + 8);
     for (const { date, fixtures } of matchDays(league.fixtures)) {
-      // A date is never parted from its first few games.
-      const top = inFixtures(26, 26 + 15 * Math.min(fixtures.length, 8));
+      // A night stays on one page, up to a full round of the largest league.
+      const top = inFixtures(26, 26 + 15 * Math.min(fixtures.length, LIMITS.teams / 2));
       printLine(pdf, sayFullDate(date), left, top + 19, width, { font: 'heading', size: 11, color: 'green' });
       pdf.rect(left, top + 23, width, 0.25).fill(INK.rule);
       for (const fixture of fixtures) printFixture(pdf, inFixtures(15), fixture, league);

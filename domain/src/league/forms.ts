@@ -97,6 +97,10 @@ export function resultEdit(
 
 export const roundRobinForm = schema.roundRobinPlan.extend({
   time: optionalTime,
+  // A box may be empty, or hold a year that is still being typed.
+  skipDates: z
+    .array(z.string())
+    .transform((dates) => dates.filter((date) => field.date.safeParse(date).success)),
   daysBetween: typed(schema.roundRobinPlan.shape.daysBetween),
 });
 

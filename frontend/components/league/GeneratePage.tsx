@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
-import { counted, field, sayDate } from '@bowls/domain/common';
+import { counted } from '@bowls/domain/common';
 import { type SavedFixtures, isStillToPlay, roundRobinForm } from '@bowls/domain/league';
 import { useSubmit } from '@/hooks/useSubmit';
 import { api } from '@/services/api';
-import { Button } from '../common/Button';
+
 import { Card } from '../common/Card';
-import { Column, Row } from '../common/layout';
+import { Row } from '../common/layout';
 import { ChoiceField, TextField, WhenField } from '../forms/fields';
 import { SubmitBar } from '../forms/SubmitBar';
 import { Toggle } from '../forms/Toggle';
@@ -63,7 +63,7 @@ function Generate({ league }: LeagueProps) {
           <WhenField grow control={control} name="time" mode="time" label="Time (optional)" />
         </Row>
         <TextField control={control} name="daysBetween" label="Days between rounds" inputMode="numeric" />
-        <SkippedDates dates={skipped.value ?? []} onChange={skipped.onChange} />
+        <SkippedDates dates={skipped.value} onChange={skipped.onChange} />
       </Card>
       {unplayed > 0 && (
         <Card flush>
@@ -78,36 +78,22 @@ function Generate({ league }: LeagueProps) {
       <RoundsPreview
         league={league}
         plan={plan}
-        onSkip={(date) => skipped.onChange([...(skipped.value ?? []), date].sort())}
+        onSkip={(date) => skipped.onChange([...skipped.value.filter(Boolean), date])}
       />
     </LeagueScreen>
   );
 }
 
+/** Each date has a box, and there is always an empty one for the next. */
 function SkippedDates({ dates, onChange }: { dates: string[]; onChange: (dates: string[]) => void }) {
-  const [picked, setPicked] = useState('');
-  function skip() {
-    onChange([...new Set([...dates, picked])].sort());
-    setPicked('');
-  }
-  return (
-    <Column gap="sm">
-      <WhenBox mode="date" label="A date to skip (optional)" value={picked} onChange={setPicked} />
-      <Row gap="sm" wrap>
-        {field.date.safeParse(picked).success && (
-          <Button icon="add" label={`Skip ${sayDate(picked)}`} onPress={skip} />
-        )}
-        {dates.map((date) => (
-          <Button
-            key={date}
-            kind="tinted"
-            icon="close"
-            label={sayDate(date)}
-            aria-label={`Stop skipping ${sayDate(date)}`}
-            onPress={() => onChange(dates.filter((other) => other !== date))}
-          />
-        ))}
-      </Row>
-    </Column>
-  );
+  const boxes = dates.at(-1) === '' ? dates : [...dates, ''];
+  return boxes.map((date, index) => (
+    <WhenBox
+      key={index}
+      mode="date"
+      label={index === 0 ? 'A date to skip (optional)' : `Date to skip ${index + 1}`}
+      value={date}
+      onChange={(picked) => onChange(boxes.map((other, at) => (at === index ? picked : other)))}
+    />
+  ));
 }

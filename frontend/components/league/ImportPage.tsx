@@ -42,8 +42,8 @@ function Import({ league }: LeagueProps) {
         method: 'POST',
         url: `/leagues/${league.id}/${path}`,
         params: { season },
-        // The mark at the start tells the server that the text is UTF-8.
-        data: file?.bytes ?? new TextEncoder().encode(`\ufeff${text}`).buffer,
+
+        data: file?.bytes ?? new TextEncoder().encode(text).buffer,
         headers: { 'Content-Type': 'application/octet-stream' },
         timeout: TIMEOUT_MS,
       });

@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { serverForFile } from '../support/server';
+import { clubWithLeague, numberedTeams } from './support';
+
+const { url } = await serverForFile();
+
+const LIST = 'Date,Home,Away,Score\n3 May,Oak,Elm,20-11\n10 May,Ash,Yew,';
+const details = ({ fixtures }) => fixtures.map(({ id, leagueId, version, ...rest }) => rest);
+
+test('a preview saves nothing, and importing twice adds nothing twice', async () => {
+  const { preview, saveImport, read, newNotices } = await clubWithLeague(url);
+  expect((await preview(LIST)).body.fixtures).toMatchObject([{ effect: 'new' }, { effect: 'new' }]);
+  expect((await read()).fixtures).toEqual([]);
+
+  await Promise.all([saveImport(LIST), saveImport(LIST)]);
+  expect((await preview(LIST)).body.fixtures).toMatchObject([{ effect: 'same' }, { effect: 'same' }]);
+  expect((await read()).fixtures).toHaveLength(2);
+  expect(await newNotices()).toHaveLength(1);
+});
+
+test('one bad line stops the whole import', async () => {
+  const { saveImport, read } = await clubWithLeague(url);
+  expect(await saveImport(`${LIST}\n17 May,Ash,Fir,`)).toMatchObject({
+    status: 422,
+    body: { details: { problems: [{ line: 4 }] } },
+  });
+  expect((await read()).fixtures).toEqual([]);
+});
+
+test('a later list corrects results, but its blanks rub nothing out and it undoes no rearrangement', async () => {
+  const { admin, preview, saveImport, read, history } = await clubWithLeague(url);
+  await saveImport(LIST);
+  const { id } = (await read()).fixtures[1];
+  await admin.put(`/league-fixtures/${id}`, { date: '2027-05-15', homeShots: 9, awayShots: 8 });
+
+  const later = LIST.replace('20-11', '20-12');
+  expect((await preview(later)).body.fixtures).toMatchObject([
+    { effect: 'changed', was: 'Oak beat Elm 20–11' },
+    { effect: 'same' },
+  ]);
+  expect((await saveImport(later)).body).toMatchObject({ added: 0, changed: 1 });
+  expect((await read()).fixtures).toMatchObject([{ awayShots: 12 }, { date: '2027-05-15', homeShots: 9 }]);
+  expect((await history())[0].summary).toBe('Corrected: Oak beat Elm 20–12');
+});
+
+test('56 imported fixtures send one notice', async () => {
+  const teams = numberedTeams(8);
+  const [source, copy] = [await clubWithLeague(url, { teams }), await clubWithLeague(url, { teams })];
+  await source.admin.post(`${source.path}/generate`, { cycles: 2, firstDate: '2027-05-03', daysBetween: 7 });
+  await copy.saveImport(await source.bowler.get(`${source.path}/csv`));
+  expect(await copy.newNotices()).toMatchObject([{ body: '56 new fixtures' }]);
+});
+
+test('the CSV is read back as it was, whatever the names and outcomes, and holds no formula', async () => {
+  const teams = ['=1+1', 'Ŵyre, "A"; B', 'Home', 'Bye'];
+  const [first, second, third, fourth] = teams;
+  const played = { homeShots: 0, awayShots: 61, homePoints: 0.5, awayPoints: 5.5 };
+  const settings = { teams, scoring: 'entered' };
+  const source = await clubWithLeague(url, settings, [
+    { home: first, away: second, time: '08:00', venue: '@Top green', ...played },
+    { home: first, away: second, time: '14:00' },
+    { home: third, away: fourth, concededBy: 'home' },
+    { home: fourth, away: third, concededBy: 'away', ...played },
+    { home: second, away: third, status: 'postponed' },
+    { home: second, away: fourth, status: 'void', ...played },
+  ]);
+  const csv = await source.bowler.get(`${source.path}/csv`);
+  expect(String(csv)).not.toMatch(/(^|,)"?[=@]/m);
+
+  const copy = await clubWithLeague(url, settings);
+  expect((await copy.saveImport(csv, '')).body).toMatchObject({ added: 6 });
+  const asSet = async (league) => new Set(details(await league.read()));
+  expect(await asSet(copy)).toEqual(await asSet(source));
+  expect((await source.saveImport(csv, '')).body).toMatchObject({ added: 0, changed: 0 });
+});
+
+test('any member can print the league, on as many pages as it needs', async () => {
+  const { admin, bowler, path } = await clubWithLeague(url, {
+    teams: [...numberedTeams(11), 'Ŵ'.repeat(120)],
+  });
+  const pages = async () => String(await bowler.get(`${path}/pdf`)).match(/\/Type \/Page\b/g).length;
+  expect(await pages()).toBe(1);
+  await admin.post(`${path}/generate`, { cycles: 2, firstDate: '2027-05-03', daysBetween: 7 });
+  expect(await pages()).toBe(5);
+  expect((await bowler.send('GET', `${path}/pdf`)).headers.get('content-disposition')).toContain(
+    'Monday Triples.pdf',
+  );
+});
