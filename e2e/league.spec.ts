@@ -5,7 +5,7 @@ import { newLeague, numberedTeams } from '../tools/leagues';
 import { expect, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const box = (page, label) => page.getByLabel(label, { exact: true });
+const box = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 const rowOf = (page, team) =>
   page.getByRole('row').filter({ has: page.getByRole('rowheader', { name: team }) });
 const tab = (page, name) => page.getByRole('main').getByRole('tab', { name });
@@ -247,7 +247,8 @@ test('a league is deleted and restored', async ({ open, setting }) => {
   await expect(page.getByText('Your club has nothing published yet')).toBeVisible();
   await page.goto(`${setting.admin.url}/settings/deleted`);
   await button(page, 'Restore Monday Triples').click();
-  await page.getByRole('tab', { name: 'Leagues' }).click();
+  await expect(page.getByText('Monday Triples restored')).toBeVisible();
+  await page.goto(`${setting.admin.url}/leagues`);
   await expect(button(page, /Monday Triples.*4 teams/)).toBeVisible();
 });
 

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { counted } from '@bowls/domain/common';
 import { type SavedFixtures, isStillToPlay, roundRobinForm } from '@bowls/domain/league';
 import { useSubmit } from '@/hooks/useSubmit';
 import { api } from '@/services/api';
-
 import { Card } from '../common/Card';
 import { Row } from '../common/layout';
 import { ChoiceField, TextField, WhenField } from '../forms/fields';

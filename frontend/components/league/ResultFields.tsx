@@ -1,35 +1,41 @@
-import { useState } from 'react';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useController, useFormContext, useFormState, useWatch, get } from 'react-hook-form';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { type League, type Side, type TypedResult, pointsWarning, readFigure } from '@bowls/domain/league';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/layout';
 import { Text } from '../common/Text';
-import { useBoxStyles } from '../forms/Labelled';
 import { ChoiceSheet } from '../forms/SelectField';
-import { space, type, useTextScale } from '../theme';
+import { space, useTextScale } from '../theme';
+import { type Figure, FigureBox } from './FigureBox';
 
-type Figure = 'Shots' | 'Points';
+export interface ResultHandle {
+  /** Moves to the first box. False if there is none. */
+  start: () => boolean;
+}
 
 interface Props extends Record<Side, string> {
   /** Where the result is in the surrounding form. */
   name: string;
   scoring: League['scoring'];
-  /** The result that Enter moves on to from this one's last box. */
-  nextName?: () => string | undefined;
+  ref?: Ref<ResultHandle>;
+  /** Enter was pressed in the last box. */
+  onDone?: () => void;
 }
 
-export const takesFigures = ({ outcome }: TypedResult) => outcome !== 'postponed' && outcome !== 'void';
+const takesFigures = ({ outcome }: TypedResult) => outcome !== 'postponed' && outcome !== 'void';
 
 /** One fixture's boxes for shots and points, and the way to say that it was not played. */
-export function ResultFields({ name, scoring, nextName, ...teams }: Props) {
-  const { setFocus, setValue } = useFormContext();
+export function ResultFields({ name, scoring, ref, onDone, ...teams }: Props) {
+  const { setValue } = useFormContext();
   const result: TypedResult = useWatch({ name });
   const { errors } = useFormState({ name });
   const { field: outcome } = useController({ name: `${name}.outcome` });
   const [choosing, setChoosing] = useState(false);
   const scale = useTextScale();
+  // The form's own setFocus waits a tick, in which a quick typist's next digit lands in the old box.
+  const inputs = useRef(new Map<string | undefined, TextInput | null>());
 
   const figures: Figure[] = !takesFigures(result)
     ? []
@@ -58,11 +64,11 @@ export function ResultFields({ name, scoring, nextName, ...teams }: Props) {
     outcome.onChange(value);
   }
 
-  function moveOn(from: string) {
-    const following = nextName?.();
-    const next = boxes[boxes.indexOf(from) + 1] ?? (following && `${following}.homeShots`);
-    if (next) setFocus(next);
+  function focusBox(index: number) {
+    inputs.current.get(boxes[index])?.focus();
+    return index < boxes.length;
   }
+  useImperativeHandle(ref, () => ({ start: () => focusBox(0) }));
 
   return (
     <Column gap="sm">
@@ -88,7 +94,8 @@ export function ResultFields({ name, scoring, nextName, ...teams }: Props) {
                 figure={figure}
                 team={teams[side]}
                 width={width}
-                onEnter={moveOn}
+                onInput={(box, input) => inputs.current.set(box, input)}
+                onEnter={(box) => focusBox(boxes.indexOf(box) + 1) || onDone?.()}
               />
             ))}
           </Row>
@@ -129,39 +136,8 @@ export function ResultFields({ name, scoring, nextName, ...teams }: Props) {
   );
 }
 
-interface BoxProps {
-  name: string;
-  figure: Figure;
-  team: string;
-  width: number;
-  onEnter: (name: string) => void;
-}
-
-function FigureBox({ name, figure, team, width, onEnter }: BoxProps) {
-  const { box, faulty } = useBoxStyles();
-  const { field, fieldState } = useController({ name });
-  const { ref, value, onChange, onBlur } = field;
-  return (
-    <TextInput
-      ref={ref}
-      aria-label={`${figure} for ${team}`}
-      aria-invalid={fieldState.invalid}
-      inputMode={figure === 'Points' ? 'decimal' : 'numeric'}
-      enterKeyHint="next"
-      submitBehavior="submit"
-      autoComplete="off"
-      selectTextOnFocus
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      onSubmitEditing={() => onEnter(name)}
-      style={[box, styles.box, { width }, fieldState.invalid && faulty]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   end: { justifyContent: 'flex-end' },
-  box: { ...type.title, textAlign: 'center', paddingHorizontal: space.xs },
+
   outcome: { alignSelf: 'flex-start', marginBottom: -space.sm },
 });

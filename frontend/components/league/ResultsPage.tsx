@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { brokenRule, counted } from '@bowls/domain/common';
 import {
@@ -27,7 +27,7 @@ import { SubmitBar } from '../forms/SubmitBar';
 import { DateStepper } from './DateStepper';
 import { NoFixtures } from './FixturesView';
 import { LeagueGate, type LeagueProps, LeagueScreen, todayIn } from './LeagueGate';
-import { ResultFields, takesFigures } from './ResultFields';
+import { ResultFields, type ResultHandle } from './ResultFields';
 import { useFinish } from './useFinish';
 
 const TITLE = 'Enter results';
@@ -60,6 +60,7 @@ function Night({ league, query, days, day }: LeagueProps & { days: MatchDay[]; d
     defaultValues: { results: opened.fixtures.map(typedResult) },
   });
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const handles = useRef<(ResultHandle | null)[]>([]);
   const finish = useFinish(league, isDirty);
   const { withVersion } = useEditedVersion(league.revision, query.refetch);
 
@@ -95,11 +96,6 @@ function Night({ league, query, days, day }: LeagueProps & { days: MatchDay[]; d
     }
   }
 
-  function resultAfter(index: number) {
-    const next = form.getValues('results').findIndex((result, at) => at > index && takesFigures(result));
-    return next < 0 ? undefined : `results.${next}`;
-  }
-
   return (
     <FormProvider {...form}>
       <LeagueScreen league={league} title={TITLE} footer={<SubmitBar label="Save results" {...saving} />}>
@@ -114,7 +110,8 @@ function Night({ league, query, days, day }: LeagueProps & { days: MatchDay[]; d
               scoring={league.scoring}
               home={now.home}
               away={now.away}
-              nextName={() => resultAfter(index)}
+              ref={(handle) => void (handles.current[index] = handle)}
+              onDone={() => handles.current.slice(index + 1).some((next) => next?.start())}
             />
           </Card>
         ))}
