@@ -14,7 +14,7 @@ import { CompetitionGate, competitionHref } from './CompetitionGate';
 import { useCompetitionWrite } from './saving';
 
 export function ByesPage() {
-  return <CompetitionGate>{(competition) => <Byes competition={competition} />}</CompetitionGate>;
+  return <CompetitionGate>{({ competition }) => <Byes competition={competition} />}</CompetitionGate>;
 }
 
 /** Matches a draw made from a hat to its paper. */

@@ -9,11 +9,16 @@ export const competitionPath = (id: string, rest = '') => itemPath('competition'
 /** The competition's screen, or one under it such as "/dates". */
 export const competitionHref = (id: string, rest?: string) => appPath(competitionPath(id, rest));
 
+export interface Opened {
+  competition: Competition;
+  refetch: () => Promise<unknown>;
+}
+
 /** For an admin's screens under a competition. */
-export function CompetitionGate({ children }: { children: (competition: Competition) => ReactNode }) {
+export function CompetitionGate({ children }: { children: (opened: Opened) => ReactNode }) {
   return (
     <ItemGate<Competition> kind="competition" parent="/" adminOnly>
-      {children}
+      {(competition, { refetch }) => children({ competition, refetch })}
     </ItemGate>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Freshness, type Loading } from '../common/Loaded';
 import { Sheet } from '../common/Sheet';
-import { BandButton } from '../shell/BandButton';
+
 import { ItemGate } from '../shell/ItemGate';
 import { Screen } from '../shell/Screen';
 import { AboutDraw, Champion } from './AboutDraw';
@@ -48,8 +48,7 @@ function CompetitionScreen({
   const marked = ties.find((tie) => tie.id === params.tie);
   const open = ties.find((tie) => tie.id === openId);
   const played = ties.filter(({ outcome }) => outcome !== null).length;
-  const progress =
-    status === 'draft' ? 'Draft, seen by admins only' : sayProgress(played, entrants.length - 1);
+  const progress = status === 'draft' ? 'Draft, for admins only' : sayProgress(played, entrants.length - 1);
 
   // A notice's link can arrive while this draw is already open.
   const [round, slot] = [marked?.round, marked?.slot];
@@ -76,16 +75,7 @@ function CompetitionScreen({
       subtitle={status === 'draft' ? progress : `${capitalised(format)} · ${progress}`}
       parent="/"
       fixed={draw !== null}
-      actions={
-        <>
-          {status === 'draft' ? (
-            <BandButton icon="edit" label="Edit the draft" onPress={edit} />
-          ) : (
-            <BandButton icon="search" label="Find a name" onPress={() => setFinding(true)} />
-          )}
-          <CompetitionMenu competition={competition} isAdmin={isAdmin} />
-        </>
-      }
+      actions={<CompetitionMenu competition={competition} isAdmin={isAdmin} />}
       footer={
         status === 'draft'
           ? draw && isAdmin && <DraftReview competition={competition} draw={draw} />
@@ -102,6 +92,19 @@ function CompetitionScreen({
           entrantId={(followed ?? own)?.id}
           marked={marked}
           onOpen={openTie}
+          action={
+            status === 'draft' ? (
+              <Button kind="link" icon="edit" label="Edit" aria-label="Edit the draft" onPress={edit} />
+            ) : (
+              <Button
+                kind="link"
+                icon="search"
+                label="Find"
+                aria-label="Find a name"
+                onPress={() => setFinding(true)}
+              />
+            )
+          }
           onRefresh={query.refetch}
           below={(showsByes) => <AboutDraw competition={competition} showsByes={showsByes} />}
         />

@@ -3,34 +3,36 @@ import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import * as z from 'zod';
 import { brokenRule, field } from '@bowls/domain/common';
-import { type Competition, isDecided, readSheet, roundName, roundsOf } from '@bowls/domain/knockout';
+import { isDecided, readSheet, roundName, roundsOf } from '@bowls/domain/knockout';
+import { useEditedVersion } from '@/hooks/useEditedVersion';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/store/toasts';
-import { Banner } from '../common/Banner';
+
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { WhenField } from '../forms/fields';
+import { SubmitBar } from '../forms/SubmitBar';
 import { Screen } from '../shell/Screen';
 import { ArrangementFields, arrangementForm, blankOr } from './arrangement';
-import { CompetitionGate, competitionHref } from './CompetitionGate';
-import { useCompetitionWrite, useSeenVersion } from './saving';
+import { CompetitionGate, type Opened, competitionHref } from './CompetitionGate';
+import { useCompetitionWrite } from './saving';
 
 const datesForm = z.object({ playBy: z.record(z.string(), blankOr(field.date)) });
 
 export function DatesPage() {
-  return <CompetitionGate>{(competition) => <Dates competition={competition} />}</CompetitionGate>;
+  return <CompetitionGate>{(opened) => <Dates {...opened} />}</CompetitionGate>;
 }
 
-function Dates({ competition }: { competition: Competition }) {
+function Dates({ competition, refetch }: Opened) {
   const { id } = competition;
   const { finalRound } = readSheet(competition);
   const rounds = roundsOf(competition.ties);
   const write = useCompetitionWrite(id);
-  const seen = useSeenVersion(id, competition.version);
+  const { withVersion } = useEditedVersion(competition.version, refetch);
   const [arranging, setArranging] = useState<number>();
   const form = useForm({
     resolver: zodResolver(datesForm),
@@ -41,16 +43,16 @@ function Dates({ competition }: { competition: Competition }) {
   });
   const { control } = form;
   const leave = useLeaveGuard(Object.keys(useFormState({ control }).dirtyFields).length > 0);
-  const { submit, busy, problem } = useSubmit(form, async (typed) => {
+  const saving = useSubmit(form, async (typed) => {
     const playBy = Object.fromEntries(Object.entries(typed.playBy).filter(([, date]) => date));
-    await write('put', '', { playBy, version: seen.version }).catch(seen.catchUp);
+    await withVersion((version) => write('put', '', { playBy, version }));
     toast.good('Play-by dates saved');
     leave(() => goBack(competitionHref(id)));
   });
 
   async function arrange(arrangement: object) {
-    const saved = await write('put', `/rounds/${arranging}`, arrangement);
-    if (saved.version - 1 === seen.version) seen.setVersion(saved.version);
+    await write('put', `/rounds/${arranging}`, arrangement);
+
     setArranging(undefined);
     toast.good("The round's ties are arranged");
   }
@@ -60,12 +62,7 @@ function Dates({ competition }: { competition: Competition }) {
       title="Dates and venues"
       subtitle={competition.name}
       parent={competitionHref(id)}
-      footer={
-        <>
-          <Banner message={problem} />
-          <Button label="Save play-by dates" onPress={submit} busy={busy} />
-        </>
-      }
+      footer={<SubmitBar label="Save play-by dates" {...saving} />}
     >
       <Text color="quiet">A tie still unplayed after its round’s play-by date is marked overdue.</Text>
       {rounds.map(({ round, ties }) => {
@@ -106,22 +103,13 @@ function RoundSheet({ name, onSave, onClose }: RoundProps) {
     resolver: zodResolver(arrangementForm),
     defaultValues: { date: '', time: '', venue: '' },
   });
-  const { submit, busy, problem } = useSubmit(form, async (typed) => {
+  const saving = useSubmit(form, async (typed) => {
     const given = Object.entries(typed).filter(([, value]) => value);
     if (given.length === 0) throw brokenRule('invalid', 'Enter a date, a time or a venue', 'date');
     await onSave(Object.fromEntries(given));
   });
   return (
-    <Sheet
-      title={name}
-      onClose={onClose}
-      footer={
-        <>
-          <Banner message={problem} />
-          <Button label="Set for every tie" onPress={submit} busy={busy} />
-        </>
-      }
-    >
+    <Sheet title={name} onClose={onClose} footer={<SubmitBar label="Set for every tie" {...saving} />}>
       <Text>This goes on each of the round’s unplayed ties. A box left empty changes nothing.</Text>
       <ArrangementFields control={form.control} />
     </Sheet>

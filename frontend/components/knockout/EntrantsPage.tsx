@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { counted } from '@bowls/domain/common';
-import { type Competition, type Entrant, isDecided, latestTieOf } from '@bowls/domain/knockout';
+import { type Entrant, isDecided, latestTieOf } from '@bowls/domain/knockout';
 import { useAction } from '@/hooks/useAction';
 import { newId } from '@/lib/ids';
 import { confirm } from '@/store/confirm';
@@ -9,16 +9,16 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { MenuSheet } from '../common/Menu';
 import { Screen } from '../shell/Screen';
-import { CompetitionGate, competitionHref } from './CompetitionGate';
+import { CompetitionGate, type Opened, competitionHref } from './CompetitionGate';
 import { EntrantSearch } from './EntrantSearch';
 import { type Naming, NameSheet } from './NameSheet';
 import { clearingIfAgreed, useCompetitionWrite } from './saving';
 
 export function EntrantsPage() {
-  return <CompetitionGate>{(competition) => <Entrants competition={competition} />}</CompetitionGate>;
+  return <CompetitionGate>{(opened) => <Entrants {...opened} />}</CompetitionGate>;
 }
 
-function Entrants({ competition }: { competition: Competition }) {
+function Entrants({ competition, refetch }: Opened) {
   const { id, name, status, entrants, version } = competition;
   const write = useCompetitionWrite(id);
   const [picked, setPicked] = useState<Entrant>();
@@ -90,7 +90,7 @@ function Entrants({ competition }: { competition: Competition }) {
           ]}
         />
       )}
-      {naming && <NameSheet competition={competition} naming={naming} onClose={() => setNaming(undefined)} />}
+      {naming && <NameSheet {...{ competition, refetch, naming }} onClose={() => setNaming(undefined)} />}
     </Screen>
   );
 }

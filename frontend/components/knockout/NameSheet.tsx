@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { type Competition, entrantEdit, readSheet, sayStanding } from '@bowls/domain/knockout';
+import { entrantEdit, readSheet, sayStanding } from '@bowls/domain/knockout';
+import { useEditedVersion } from '@/hooks/useEditedVersion';
 import { useSubmit } from '@/hooks/useSubmit';
 import { toast } from '@/store/toasts';
-import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../forms/fields';
-import { useCompetitionWrite, useSeenVersion } from './saving';
+import { SubmitBar } from '../forms/SubmitBar';
+import type { Opened } from './CompetitionGate';
+import { useCompetitionWrite } from './saving';
 
 const PURPOSES = {
   rename: { title: 'Correct', hint: 'The draw and its results stay as they are.' },
@@ -24,23 +26,22 @@ export interface Naming {
   label?: string;
 }
 
-interface Props {
-  competition: Competition;
+interface Props extends Opened {
   naming: Naming;
   onClose: () => void;
 }
 
-export function NameSheet({ competition, naming: { purpose, id, label = '' }, onClose }: Props) {
+export function NameSheet({ competition, refetch, naming: { purpose, id, label = '' }, onClose }: Props) {
   const { title, hint } = PURPOSES[purpose];
   const write = useCompetitionWrite(competition.id);
-  const seen = useSeenVersion(competition.id, competition.version);
+  const { withVersion } = useEditedVersion(competition.version, refetch);
   const form = useForm({
     resolver: zodResolver(entrantEdit.pick({ label: true })),
     defaultValues: { label: purpose === 'rename' ? label : '' },
   });
-  const { submit, busy, problem } = useSubmit(form, async (typed) => {
-    const edit = { ...typed, isReplacement: purpose === 'replace', version: seen.version };
-    const saved = await write('put', `/entrants/${id}`, edit).catch(seen.catchUp);
+  const saving = useSubmit(form, async (typed) => {
+    const edit = { ...typed, isReplacement: purpose === 'replace' };
+    const saved = await withVersion((version) => write('put', `/entrants/${id}`, { ...edit, version }));
     const sheet = readSheet(saved);
     const entrant = sheet.entrant(id);
     if (entrant) toast.good(sayStanding(saved, sheet, entrant), { title: `${entrant.label} saved` });
@@ -51,7 +52,7 @@ export function NameSheet({ competition, naming: { purpose, id, label = '' }, on
     <Sheet
       title={`${title} ${label}`.trim()}
       onClose={onClose}
-      footer={<Button label="Save" onPress={submit} busy={busy} />}
+      footer={<SubmitBar label="Save" {...saving} />}
     >
       <TextField
         control={form.control}
@@ -60,9 +61,8 @@ export function NameSheet({ competition, naming: { purpose, id, label = '' }, on
         hint={hint}
         autoFocus
         autoCapitalize="words"
-        onSubmitEditing={submit}
+        onSubmitEditing={saving.submit}
       />
-      <Banner message={problem} />
     </Sheet>
   );
 }

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import type { Change } from '@bowls/domain/items';
 import {
-  type Competition,
   type Tie,
   type TieEdit,
   isEntered,
@@ -18,6 +17,7 @@ import {
   tieTitle,
 } from '@bowls/domain/knockout';
 import { useAction } from '@/hooks/useAction';
+import { useEditedVersion } from '@/hooks/useEditedVersion';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { goBack } from '@/lib/navigation';
@@ -33,19 +33,19 @@ import { Row } from '../common/layout';
 import { Text } from '../common/Text';
 import { Screen } from '../shell/Screen';
 import { ArrangementFields } from './arrangement';
-import { CompetitionGate, competitionHref } from './CompetitionGate';
+import { CompetitionGate, type Opened, competitionHref } from './CompetitionGate';
 import { ResultFields } from './ResultFields';
-import { clearingIfAgreed, useSeenVersion } from './saving';
+import { clearingIfAgreed } from './saving';
 import { editOf, takesResult, tieForm, valuesOf } from './tieForm';
 
 export function TieEditorPage() {
   const { tieId } = useLocalSearchParams<{ tieId: string }>();
   return (
     <CompetitionGate>
-      {(competition) => {
+      {({ competition, refetch }) => {
         const tie = competition.ties.find(({ id, isBye }) => id === tieId && !isBye);
         return tie ? (
-          <TieEditor key={tie.id} competition={competition} tie={tie} />
+          <TieEditor key={tie.id} {...{ competition, refetch, tie }} />
         ) : (
           <Screen title={competition.name} parent={competitionHref(competition.id)}>
             <EmptyState
@@ -60,7 +60,7 @@ export function TieEditorPage() {
   );
 }
 
-function TieEditor({ competition, tie }: { competition: Competition; tie: Tie }) {
+function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
   const client = useQueryClient();
   const sheet = readSheet(competition);
   const parent = competitionHref(competition.id);
@@ -69,25 +69,18 @@ function TieEditor({ competition, tie }: { competition: Competition; tie: Tie })
   const form = useForm({ resolver: zodResolver(tieForm), values: valuesOf(tie), resetOptions });
   const { control } = form;
   const leave = useLeaveGuard(Object.keys(useFormState({ control }).dirtyFields).length > 0);
-  const [opened] = useState(tie.version);
-  const seen = useSeenVersion(
-    competition.id,
-    opened,
-    ({ ties }) => ties.find(({ id }) => id === tie.id)?.version,
-  );
+  const { withVersion, isOvertaken } = useEditedVersion(tie.version, refetch);
   const wantsNext = useRef(false);
 
   const isDraft = competition.status === 'draft';
   const next = isDraft ? undefined : nextReadyTie(competition, tie.id);
 
   async function send(edit: TieEdit) {
-    const saved = await clearingIfAgreed((confirmClear) =>
-      api.put<{ ties: Tie[]; change: Change }>(`/ties/${tie.id}`, {
-        ...edit,
-        confirmClear,
-        version: seen.version,
-      }),
-    ).catch(seen.catchUp);
+    const saved = await withVersion((version) =>
+      clearingIfAgreed((confirmClear) =>
+        api.put<{ ties: Tie[]; change: Change }>(`/ties/${tie.id}`, { ...edit, confirmClear, version }),
+      ),
+    );
     if (!saved) return;
     acceptChange(client, saved.change);
     const now = saved.ties.find(({ id }) => id === tie.id) ?? tie;
@@ -113,7 +106,7 @@ function TieEditor({ competition, tie }: { competition: Competition; tie: Tie })
   const standing = [sayResult(sheet, tie) ?? sayPairing(sheet, tie), sayArrangement(tie)]
     .filter(Boolean)
     .join(', ');
-  const isChanged = tie.version !== opened && !busy && !remove.busy;
+  const isChanged = isOvertaken && !busy && !remove.busy;
   const whyNoResult = isDraft
     ? 'Results can be entered once the draw is published.'
     : (sayResult(sheet, tie) ?? 'The result can be entered once both sides are known.');

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+
 import type { Competition } from '@bowls/domain/knockout';
 import { api } from '@/services/api';
 import { refusedAs } from '@/services/failure';
-import { acceptItem, itemQuery } from '@/services/items';
+import { acceptItem } from '@/services/items';
 import { confirm } from '@/store/confirm';
 import { competitionPath } from './CompetitionGate';
 
@@ -15,28 +15,6 @@ export function useCompetitionWrite(id: string) {
     acceptItem(client, saved);
     return saved;
   };
-}
-
-/**
- * The version that a form was opened on. When a save is refused as stale, the other admin's change is
- * fetched for the form to show, and saving again goes ahead.
- */
-export function useSeenVersion(
-  id: string,
-  opened: number | undefined,
-  versionIn = (latest: Competition): number | undefined => latest.version,
-) {
-  const client = useQueryClient();
-  const [version, setVersion] = useState(opened);
-  async function catchUp(error: unknown): Promise<never> {
-    if (refusedAs(error, 'stale')) {
-      setVersion(
-        versionIn(await client.fetchQuery({ ...itemQuery<Competition>('competition', id), staleTime: 0 })),
-      );
-    }
-    throw error;
-  }
-  return { version, setVersion, catchUp };
 }
 
 /** Sends a change, and if it would clear later results, lists them and asks. Resolves to null for a "no". */

@@ -26,14 +26,14 @@ const revise = (
   caller: Caller,
   id: string,
   edit: CompetitionEdit,
-  rule: (before: Knockout, now: string) => Edited,
+  rule: (before: Knockout, now: string) => Edited & { tiesOnly?: boolean },
 ) =>
   writeItem(context, caller, { kind: 'competition', id, clubId: edit.clubId }, async (write) => {
     const { db, item, isNew, now } = write;
     const start = isNew
       ? newKnockout(id, edit)
       : { knockout: await loadKnockout(db, id, item.name, !item.draft), history: [] };
-    const { knockout, history: changes } = rule(start.knockout, now);
+    const { knockout, history: changes, tiesOnly } = rule(start.knockout, now);
     const history = [...start.history, ...changes];
     if (history.length === 0) return { answer: undefined, history };
 
@@ -44,7 +44,9 @@ const revise = (
     return {
       answer: undefined,
       history,
-      item: { name: knockout.name, draft: knockout.published ? 0 : 1, version: item.version + 1 },
+      item: tiesOnly
+        ? undefined
+        : { name: knockout.name, draft: knockout.published ? 0 : 1, version: item.version + 1 },
       notice: { body: news.map(({ summary }) => summary).join('. ') },
     };
   });
@@ -68,5 +70,5 @@ export const saveEntrant = (
 export const saveRound = (context: Context, caller: Caller, id: string, round: number, edit: Arrangement) =>
   revise(context, caller, id, {}, (before) => {
     const { ties, history } = arrangeRound(before, round, edit);
-    return { knockout: { ...before, ties }, history };
+    return { knockout: { ...before, ties }, history, tiesOnly: true };
   });

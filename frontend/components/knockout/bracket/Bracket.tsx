@@ -35,13 +35,15 @@ interface Props {
   marked: Tie | undefined;
   onOpen: (tie: Tie) => void;
   onRefresh: () => Promise<unknown>;
+  /** A button beside the round tabs. */
+  action: ReactNode;
   /** Goes under the draw, and is told whether the opening round is in view. */
   below: (showsOpeningRound: boolean) => ReactNode;
   ref: Ref<BracketHandle>;
 }
 
 /** The rounds side by side. Only the ties near the screen are drawn, however large the draw. */
-export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, below, ref }: Props) {
+export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, action, below, ref }: Props) {
   const sheet = readSheet(competition);
   const rounds = roundsOf(competition.ties);
   const path = pathOf(competition, entrantId);
@@ -70,7 +72,12 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, bel
 
   return (
     <>
-      <RoundTabs rounds={rounds} chosen={view.round} onChoose={(round) => show(wayInto(round))} />
+      <RoundTabs
+        action={action}
+        rounds={rounds}
+        chosen={view.round}
+        onChoose={(round) => show(wayInto(round))}
+      />
       <View style={styles.clip}>
         <Animated.View style={[styles.headings, { width: view.sheetWidth }, headings]}>
           {rounds.map(({ round, ties }, index) => (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { isDecided, roundName } from '@bowls/domain/knockout';
 import { Icon } from '../../common/Icon';
@@ -10,57 +10,63 @@ import type { Round } from './layout';
 interface Props {
   rounds: Round[];
   chosen: number;
+  action: ReactNode;
   onChoose: (round: number) => void;
 }
 
-export function RoundTabs({ rounds, chosen, onChoose }: Props) {
+export function RoundTabs({ rounds, chosen, action, onChoose }: Props) {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   const [lefts, setLefts] = useState<Record<number, number>>({});
   const finalRound = rounds.at(-1)?.round ?? chosen;
 
   // Part of the tab before stays in view, to show that there is one.
-  const left = Math.max(0, (lefts[chosen] ?? 0) - TARGET * 1.5);
+  const left = Math.max(0, (lefts[chosen] ?? 0) - TARGET);
   useEffect(() => strip.current?.scrollTo({ x: left }), [left]);
 
   return (
-    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-      <View role="tablist" aria-label="Rounds" style={styles.tabs}>
-        {rounds.map(({ round, ties }) => {
-          const isChosen = round === chosen;
-          const name = roundName(round, finalRound);
-          return (
-            <Tappable
-              key={round}
-              role="tab"
-              aria-label={name}
-              aria-selected={isChosen}
-              onPress={() => onChoose(round)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setLefts((known) => ({ ...known, [round]: layout.x }))
-              }
-              style={[styles.tab, isChosen && styles.chosen]}
-            >
-              {ties.every(isDecided) && <Icon name="check" color={isChosen ? 'green' : 'quiet'} size={18} />}
-              <Text variant="label" color={isChosen ? 'green' : 'quiet'}>
-                {name}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View style={styles.strip}>
+      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false}>
+        <View role="tablist" aria-label="Rounds" style={styles.tabs}>
+          {rounds.map(({ round, ties }) => {
+            const isChosen = round === chosen;
+            const name = roundName(round, finalRound);
+            return (
+              <Tappable
+                key={round}
+                role="tab"
+                aria-label={name}
+                aria-selected={isChosen}
+                onPress={() => onChoose(round)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setLefts((known) => ({ ...known, [round]: layout.x }))
+                }
+                style={[styles.tab, isChosen && styles.chosen]}
+              >
+                {ties.every(isDecided) && (
+                  <Icon name="check" color={isChosen ? 'green' : 'quiet'} size={18} />
+                )}
+                <Text variant="label" color={isChosen ? 'green' : 'quiet'}>
+                  {name}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <View style={styles.action}>{action}</View>
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
   strip: {
-    flexGrow: 0,
-    flexShrink: 0,
+    flexDirection: 'row',
     backgroundColor: colors.card,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  action: { paddingHorizontal: space.xs, borderLeftWidth: 1, borderColor: colors.hairline },
   tabs: { flexDirection: 'row', paddingHorizontal: space.md },
   tab: {
     flexDirection: 'row',

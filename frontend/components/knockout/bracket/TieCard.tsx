@@ -47,16 +47,25 @@ export const TieCard = memo(function TieCard(props: Props) {
     );
   }
   const [first, second] = footOf(props);
+  const isArranged = tie.date !== null && tie.outcome === null;
   return (
     <>
       <Tappable aria-label={`${first}: ${spoken}. ${second}`} onPress={() => onOpen(tie)} style={look}>
         <SideLine {...{ tie, grid, litId }} side="A" name={nameA} />
         <SideLine {...{ tie, grid, litId }} side="B" name={nameB} />
         <View style={[styles.foot, isOverdue && styles.overdue, game && styles.besideButton]}>
-          <Text variant="smallStrong" color={isOverdue ? 'warning' : 'quiet'} numberOfLines={1}>
+          <Text
+            variant={isOverdue ? 'smallStrong' : 'small'}
+            color={isOverdue ? 'warning' : 'quiet'}
+            numberOfLines={1}
+          >
             {first}
           </Text>
-          <Text variant="small" color={tie.date && !tie.outcome ? 'text' : 'quiet'} numberOfLines={1}>
+          <Text
+            variant={isArranged ? 'smallStrong' : 'small'}
+            color={isArranged ? 'text' : 'quiet'}
+            numberOfLines={1}
+          >
             {second}
           </Text>
         </View>

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { FORMATS, brokenRule, capitalised, readNameList } from '@bowls/domain/common';
-import type { Competition } from '@bowls/domain/knockout';
+import { FORMATS, brokenRule, capitalised, counted } from '@bowls/domain/common';
+import { useEditedVersion } from '@/hooks/useEditedVersion';
 import { useSubmit } from '@/hooks/useSubmit';
 import { newId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
@@ -15,9 +15,9 @@ import { Card } from '../../common/Card';
 import { Row } from '../../common/layout';
 import { ChoiceField, TextField } from '../../forms/fields';
 import { Screen } from '../../shell/Screen';
-import { competitionHref } from '../CompetitionGate';
-import { useCompetitionWrite, useSeenVersion } from '../saving';
-import { type CompetitionValues, competitionForm, valuesOf, withLines } from './competitionForm';
+import { type Opened, competitionHref } from '../CompetitionGate';
+import { useCompetitionWrite } from '../saving';
+import { type CompetitionValues, competitionForm, editOf, entrantsOf, valuesOf } from './competitionForm';
 import { EntrantsFields } from './EntrantsFields';
 
 const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: capitalised(value) }));
@@ -32,20 +32,21 @@ const ORDERS = [
 
 interface Unsaved {
   id: string;
-  version?: number;
+
   values: CompetitionValues;
 }
 
 /** Whatever is typed is kept on the device until it is saved, so there is no need to ask before leaving. */
-export function CompetitionEditor({ clubId, competition }: { clubId: string; competition?: Competition }) {
+export function CompetitionEditor({ clubId, competition, refetch }: Partial<Opened> & { clubId: string }) {
   const key = `unsaved-competition|${competition?.id ?? clubId}`;
   const [unsaved, setUnsaved] = useState(() => recall<Unsaved>(key));
   const [id] = useState(() => competition?.id ?? unsaved?.id ?? newId());
-  const { version, setVersion, catchUp } = useSeenVersion(id, unsaved?.version ?? competition?.version);
+  const { withVersion, isOvertaken } = useEditedVersion(competition?.version, refetch);
+  const [opened] = useState(() => valuesOf(competition));
   const write = useCompetitionWrite(id);
   const form = useForm({
     resolver: zodResolver(competitionForm),
-    defaultValues: unsaved?.values ?? valuesOf(competition),
+    defaultValues: unsaved?.values ?? opened,
   });
   const { control, subscribe, reset } = form;
   const isPublished = competition !== undefined && competition.status !== 'draft';
@@ -55,19 +56,18 @@ export function CompetitionEditor({ clubId, competition }: { clubId: string; com
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => name && remember(key, { id, version, values } satisfies Unsaved),
+        callback: ({ values, name }) => name && remember(key, { id, values } satisfies Unsaved),
       }),
-    [subscribe, key, id, version],
+    [subscribe, key, id],
   );
 
-  const { submit, busy, problem } = useSubmit(form, async ({ entrants, adding, mode, order, ...details }) => {
-    const list = readNameList(withLines(entrants, adding)).map(({ label }) => ({ label }));
-    if (wantsDraw.current && list.length < 2) {
+  const { submit, busy, problem } = useSubmit(form, async (values) => {
+    const { mode, order } = values;
+    if (wantsDraw.current && entrantsOf(values).length < 2) {
       throw brokenRule('too_few', 'A draw needs at least 2 entrants.', 'entrants');
     }
-    const edit = { ...details, clubId, version, entrants: isPublished ? undefined : list };
-    const saved = await write('put', '', edit).catch(catchUp);
-    setVersion(saved.version);
+    const edit = editOf(values, competition && opened);
+    const saved = await withVersion((version) => write('put', '', { ...edit, clubId, version }));
     if (wantsDraw.current) await write('post', '/draw', { mode, order, version: saved.version });
     else toast.good(isPublished ? 'Saved' : 'Draft saved. Only admins can see it.');
     remember(key, undefined);
@@ -81,10 +81,9 @@ export function CompetitionEditor({ clubId, competition }: { clubId: string; com
   };
 
   function startAgain() {
-    reset(valuesOf(competition));
+    reset(opened);
     remember(key, undefined);
     setUnsaved(undefined);
-    setVersion(competition?.version);
   }
 
   return (
@@ -104,6 +103,12 @@ export function CompetitionEditor({ clubId, competition }: { clubId: string; com
         </>
       }
     >
+      {competition && isOvertaken && !busy && (
+        <Banner
+          tone="warning"
+          message={`This has changed since you opened it. It is now ${competition.name}, with ${counted(competition.entrants.length, 'entrant')}. Only what you have altered will be saved.`}
+        />
+      )}
       {unsaved && (
         <Banner
           tone="plain"

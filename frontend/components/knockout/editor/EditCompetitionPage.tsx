@@ -4,7 +4,7 @@ import { CompetitionEditor } from './CompetitionEditor';
 export function EditCompetitionPage() {
   return (
     <CompetitionGate>
-      {(competition) => <CompetitionEditor clubId={competition.clubId} competition={competition} />}
+      {(opened) => <CompetitionEditor clubId={opened.competition.clubId} {...opened} />}
     </CompetitionGate>
   );
 }

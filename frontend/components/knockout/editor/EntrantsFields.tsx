@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { readNameList } from '@bowls/domain/common';
+import { LIMITS, readNameList } from '@bowls/domain/common';
 import { type Competition, entryFaults, entryWarnings, sayDrawShape } from '@bowls/domain/knockout';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
@@ -26,6 +26,7 @@ export function EntrantsFields({ form: { control, setValue, clearErrors }, clubI
     control,
     name: ['entrants', 'adding', 'format', 'mode'],
   });
+  const { errors } = useFormState({ control, name: 'entrants' });
   const typed = withLines(entrants, adding);
   const list = readNameList(typed);
   const faults = entryFaults(list);
@@ -71,7 +72,12 @@ export function EntrantsFields({ form: { control, setValue, clearErrors }, clubI
       {faults.slice(0, MOST_REMARKS).map(({ line, message }) => (
         <Banner
           key={line}
-          message={message}
+          // The first fault may be showing already, as the box's own error.
+          message={
+            message === errors.entrants?.message
+              ? list.find((name) => name.line === line)?.label.slice(0, LIMITS.name)
+              : message
+          }
           action={<Button kind="plain" label={`Remove line ${line}`} onPress={() => removeLine(line)} />}
         />
       ))}
@@ -79,7 +85,7 @@ export function EntrantsFields({ form: { control, setValue, clearErrors }, clubI
         <Banner key={index} tone="warning" message={message} />
       ))}
       {unshown > 0 && <Text color="quiet">And {unshown} more.</Text>}
-      {list.length > 0 && (
+      {list.length > 0 && list.length <= LIMITS.entrants && (
         <Banner tone="good" icon="account-tree" message={sayDrawShape(list.length, mode)} />
       )}
       <Row gap="sm" wrap style={styles.adding}>
@@ -107,4 +113,4 @@ export function EntrantsFields({ form: { control, setValue, clearErrors }, clubI
   );
 }
 
-const styles = StyleSheet.create({ list: { height: 220 }, adding: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ list: { height: 184 }, adding: { alignItems: 'flex-end' } });

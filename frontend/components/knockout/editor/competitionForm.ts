@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { readNameList } from '@bowls/domain/common';
 import {
   type Competition,
+  type CompetitionEdit,
   competitionDetails,
   drawMode,
   drawOrder,
@@ -11,6 +12,9 @@ import {
 export const withLines = (list: string, more: string) =>
   [list.trimEnd(), more.trim()].filter(Boolean).join('\n');
 
+export const entrantsOf = ({ entrants, adding }: { entrants: string; adding: string }) =>
+  readNameList(withLines(entrants, adding));
+
 export const competitionForm = competitionDetails
   .extend({
     entrants: z.string(),
@@ -19,12 +23,25 @@ export const competitionForm = competitionDetails
     mode: drawMode,
     order: drawOrder,
   })
-  .refine(({ entrants, adding }) => entryFaults(readNameList(withLines(entrants, adding))).length === 0, {
-    path: ['entrants'],
-    error: 'Put right what is marked below.',
+  .superRefine((values, context) => {
+    const [fault] = entryFaults(entrantsOf(values));
+    if (fault) context.addIssue({ code: 'custom', path: ['entrants'], message: fault.message });
   });
 
 export type CompetitionValues = z.infer<typeof competitionForm>;
+
+/** Only what differs from the form as it was opened, so that another admin's changes to the rest are kept. */
+export function editOf(values: CompetitionValues, opened: CompetitionValues | undefined): CompetitionEdit {
+  const ifChanged = <Name extends keyof CompetitionValues>(name: Name) =>
+    values[name] === opened?.[name] ? undefined : values[name];
+  const isSameList = withLines(values.entrants, values.adding) === opened?.entrants;
+  return {
+    name: ifChanged('name'),
+    format: ifChanged('format'),
+    notes: ifChanged('notes'),
+    entrants: isSameList ? undefined : entrantsOf(values).map(({ label }) => ({ label })),
+  };
+}
 
 export const listOf = ({ entrants }: Competition) => entrants.map(({ label }) => label).join('\n');
 

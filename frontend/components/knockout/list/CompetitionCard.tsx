@@ -39,7 +39,7 @@ export function CompetitionCard(competition: CompetitionSummary) {
             {overdue > 0 && <Pill tone="warning" icon="schedule" label={`${overdue} overdue`} />}
           </Row>
           <Text variant="small" color="quiet">
-            {[round, sayPlayBy(playBy)].filter(Boolean).join(' · ')}
+            {[round, sayPlayBy(playBy)?.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ')}
           </Text>
         </Column>
       )}

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { Refusal } from '@bowls/domain/common';
+import { editTie, placesAround } from '@bowls/domain/knockout';
+import '../support/seed';
+import { changeEntrant, lateEntry, published } from './support';
+
+const SETTING = { timeZone: 'UTC', published: true };
+
+const TIE_EDITS = {
+  win: () => ({ scoreA: 21, scoreB: 9 }),
+  lose: () => ({ scoreA: 0, scoreB: 21 }),
+  walkover: (tie) => ({ outcome: 'awarded', winnerId: tie.sideBId }),
+  scratch: () => ({ outcome: 'scratched' }),
+  remove: () => ({ scoreA: null, scoreB: null }),
+};
+
+const step = fc.record({
+  kind: fc.constantFrom('win', 'lose', ...Object.keys(TIE_EDITS), 'withdraw', 'reinstate', 'enterLate'),
+  // Mostly the furthest tie that is ready, so that even a large draw gets deep into its rounds.
+  isNext: fc.nat(3).map(Boolean),
+  pick: fc.nat(),
+});
+
+function take(cup, { kind, isNext, pick }) {
+  const from = (list) => list[pick % list.length];
+  if (kind === 'enterLate') return lateEntry(cup, `Late ${cup.entrants.length}`);
+  if (kind === 'withdraw' || kind === 'reinstate') {
+    const withdrawn = kind === 'withdraw';
+    const entrant = from(
+      cup.entrants.slice(-12).filter(({ withdrawnIn }) => (withdrawnIn === null) === withdrawn),
+    );
+    return entrant ? changeEntrant(cup, entrant.label, { withdrawn, confirmClear: true }) : cup;
+  }
+  const ready = cup.ties.findLast((tie) => !tie.outcome && tie.sideAId && tie.sideBId);
+  const tie = (isNext && ready) || from(cup.ties.filter(({ outcome }) => outcome)) || from(cup.ties);
+  const edit = { ...TIE_EDITS[kind](tie), confirmClear: true };
+  const { ties } = editTie(cup, tie, edit, SETTING);
+
+  const places = placesAround(tie, cup.ties.at(-1).round);
+  const around = cup.ties.filter(({ round, slot }) =>
+    places.some((at) => at.round === round && at.slot === slot),
+  );
+  const changedIn = (before, after) => after.filter((next, index) => next !== before[index]);
+  const fromPathAlone = editTie({ ...cup, ties: around }, tie, edit, SETTING).ties;
+  expect(changedIn(around, fromPathAlone)).toEqual(changedIn(cup.ties, ties));
+  return { ...cup, ties };
+}
+
+/** Works the sheet out afresh, from the opening round up, and names any tie that disagrees. */
+function faultsOf({ ties, entrants }, before) {
+  const withdrawals = new Map(entrants.map(({ id, withdrawnIn }) => [id, withdrawnIn ?? Infinity]));
+  const opening = ties.filter(({ round }) => round === ties[0].round);
+  return ties.filter((tie, index) => {
+    const sides = [tie.sideAId, tie.sideBId];
+    const fed = index - opening.length;
+    const feeders = fed < 0 ? [] : ties.slice(fed * 2, fed * 2 + 2);
+    const present = sides.filter((id) => id && withdrawals.get(id) > tie.round);
+    const old = before.ties[index];
+
+    if (feeders.some(({ winnerId }, side) => winnerId !== sides[side])) return true;
+    if (tie !== old && tie.version !== old.version + 1) return true;
+    if (tie.isBye) return tie.winnerId !== tie.sideAId || tie.outcome !== null;
+    if ((tie.scoreA !== null) !== (tie.outcome === 'scored')) return true;
+    if (feeders.some(({ isBye, outcome }) => !isBye && !outcome)) return Boolean(tie.outcome || tie.winnerId);
+    if (present.length < 2)
+      return !tie.outcome || tie.outcome === 'scored' || tie.winnerId !== (present[0] ?? null);
+    if (tie.outcome === 'scored') return tie.winnerId !== sides[tie.scoreA > tie.scoreB ? 0 : 1];
+    return (
+      tie.isAutomatic || (tie.outcome === 'awarded' ? !sides.includes(tie.winnerId) : tie.winnerId !== null)
+    );
+  });
+}
+
+test.for([
+  { least: 2, most: 17, numRuns: 150 },
+  { least: 18, most: 512, numRuns: 25 },
+])(
+  'any run of results, corrections, walkovers, scratches and withdrawals leaves a sheet of $least to $most consistent',
+  { timeout: 120_000 },
+  ({ least, most, numRuns }) => {
+    const size = fc.integer({ min: least, max: most });
+    const steps = fc.array(step, { minLength: 20, maxLength: 80, size: 'max' });
+    fc.assert(
+      fc.property(size, fc.constantFrom('preliminary', 'full'), steps, (count, mode, season) => {
+        let cup = published(count, { mode, order: 'random' });
+        for (const next of season) {
+          const before = cup;
+          try {
+            cup = take(cup, next);
+          } catch (error) {
+            if (!(error instanceof Refusal)) throw error;
+          }
+          expect(faultsOf(cup, before)).toEqual([]);
+        }
+        expect(cup.ties.filter(({ isBye }) => !isBye)).toHaveLength(cup.entrants.length - 1);
+      }),
+      { numRuns },
+    );
+  },
+);
