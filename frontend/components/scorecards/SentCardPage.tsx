@@ -75,6 +75,7 @@ function SentCard({ card, kept }: { card: Scorecard; kept: boolean }) {
       <Card>
         <Totals sideA={card.sideA} sideB={card.sideB} totalA={card.totalA} totalB={card.totalB} />
         <Text variant="small" color="quiet">
+          {card.competitionName && `${card.competitionName}. `}
           {capitalised(card.format)}, {counted(card.ends.length, 'end')}. Sent to {card.clubName} by{' '}
           {card.sentBy}.
         </Text>
