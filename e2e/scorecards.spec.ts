@@ -1,9 +1,9 @@
 import { PNG } from 'pngjs';
 import { signIn } from '../tools/browser';
 import { finishedCard, squiggle } from '../tools/scorecards';
+import { button } from './support/find';
 import { expect, test } from './support/test';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const cardsOf = async ({ admin, club }) => (await admin.get(`/clubs/${club.id}/scorecards`)).items;
 const SENT = /\/scorecards\/[A-Z2-9]{6}$/;

@@ -13,6 +13,13 @@ export class Directory {
   create() {
     folders.add(this.uri);
   }
+  get exists() {
+    return folders.has(this.uri);
+  }
+  delete() {
+    folders.delete(this.uri);
+    for (const path of disk.keys()) if (path.startsWith(`${this.uri}/`)) disk.delete(path);
+  }
 }
 
 export class File {
