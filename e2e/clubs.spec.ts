@@ -88,6 +88,19 @@ test("an association accepts a club and publishes a competition, and the club's 
   await button(officer, `Accept ${club.name}`).click();
   await expect(secretary.getByText('Your club is a member')).toBeVisible();
 
+  await officer.goto(`${server.url}/competitions/new`);
+  await officer.getByLabel('Name', { exact: true }).fill('County Singles');
+  await officer.getByLabel('Entrants', { exact: true }).fill('Ann\nBob\nCy\nDee');
+  await button(officer, 'Draw').click();
+  await button(officer, 'Save and publish').click();
+  await expect(follower.getByRole('log').getByText('County Singles')).toHaveCount(1);
+  await expect(button(follower, 'Notices, 1 new')).toBeVisible();
+  expect((await bowler.get('/notifications')).items).toHaveLength(1);
+
+  await button(follower, `${club.name}, switch club`).click();
+  await row(follower, county.club.name).click();
+  await expect(row(follower, 'County Singles')).toBeVisible();
+
   await button(secretary, `Leave ${county.club.name}`).click();
   await button(secretary, 'Leave').click();
   await expect(button(follower, `${club.name}, switch club`)).toBeVisible();

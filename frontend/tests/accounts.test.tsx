@@ -5,12 +5,15 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { newId } from '@/lib/ids';
+import { signatureShelf } from '@/lib/signatureShelf';
 import { vault } from '@/lib/vault';
 import { remember } from '@/store/remembered';
 import { client } from '../../tools/client';
 import { logInAtProvider } from '../../tools/visitProvider';
 import { launch, newClub, tap, type, url } from './support/app';
+import { disk } from './support/files';
 
+jest.mock('expo-file-system', () => jest.requireActual('./support/files'));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-apple-authentication', () => ({
   signInAsync: jest.fn(),
@@ -101,10 +104,11 @@ test('deleting an account clears its sign-in and whatever the phone kept for it'
   await launch(bowler, '/settings/delete-account');
   await type('Current password', bowler.password);
   remember('club', club.id);
+  await signatureShelf.write(bowler.user.id, 'card', { signatureA: 'ink', signatureB: null });
   // Not awaited: this press lasts until its question is answered.
   void tap('Delete account');
   await tap('Delete for good');
   await screen.findByText('Your account has been deleted');
   expect(await vault.read()).toBeNull();
-  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(bowler.user.id);
+  expect([...(await AsyncStorage.getAllKeys()), ...disk.keys()].join()).not.toContain(bowler.user.id);
 });

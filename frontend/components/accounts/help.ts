@@ -1,7 +1,7 @@
 export const HELP = {
   'For bowlers': {
     'Who do I play next?':
-      'Open your competition and find your name. Each tie shows its date, time and venue once they are agreed.',
+      'Open your competition, find your name and tap This is me. Your next tie then shows at the top of Competitions.',
     'How am I reminded of a game?':
       'Tap Remind me beside it. Your phone tells you on the Monday, on the morning and an hour before.',
     'Why did a result reach me late?':
@@ -15,7 +15,7 @@ export const HELP = {
   },
   'For match secretaries': {
     'How do I run a knockout?':
-      'Create a competition, and type or paste the entrants, one to a line. Tap Draw, check the sheet, then Save. Tap a tie to enter its score.',
+      'Create a competition, and type or paste the entrants, one to a line. Tap Draw, check the sheet, then Save and publish. Tap a tie to enter its score.',
     'What if I enter a wrong score?':
       'Open the tie or fixture and correct it. Tables put themselves right. If the winner of a tie changes, you are asked before any later result is cleared.',
     'Can someone else enter results?':
