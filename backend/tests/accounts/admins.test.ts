@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { makeAdmin, newClub, newMember, serverForFile } from '../support/server';
 
-let daysLater;
+let daysLater = 0;
 beforeEach(() => void (daysLater = 0));
 const { url } = await serverForFile({}, { now: () => new Date(Date.now() + daysLater * 86_400_000) });
 

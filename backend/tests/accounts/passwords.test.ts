@@ -5,7 +5,7 @@ import { client, listen, newMember, serverForFile } from '../support/server';
 
 const post = await mailbox();
 afterAll(post.stop);
-let hoursLater;
+let hoursLater = 0;
 beforeEach(() => void (hoursLater = 0));
 const { url, context } = await serverForFile(
   { SMTP_URL: post.url, LOG_LEVEL: 'silent' },

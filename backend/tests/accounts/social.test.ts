@@ -10,7 +10,7 @@ import { client, newMember, serverForFile, startServer } from '../support/server
 const [local, pear, post] = await Promise.all([openIdServer(), openIdServer({ likeApple: true }), mailbox()]);
 afterAll(() => Promise.all([local.close(), pear.close(), post.stop()]));
 
-let minutesLater;
+let minutesLater = 0;
 beforeEach(() => void (minutesLater = 0));
 const { url } = await serverForFile(
   { SIGN_IN_PROVIDERS: JSON.stringify([local.setting, pear.setting]), SMTP_URL: post.url },

@@ -17,7 +17,7 @@ import { NewPasswordField } from './NewPasswordField';
 import { WelcomeFrame } from './WelcomeFrame';
 
 const INTROS = {
-  ask: 'We will email you a code to choose a new one with.',
+  ask: 'We will email you a code, so that you can choose a new one.',
   enter: 'Enter your code, and choose a new password. Your other devices will be signed out.',
   noMail: "This server doesn't send email. Ask whoever runs it for a reset code, and enter it here.",
 };

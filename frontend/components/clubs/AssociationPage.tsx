@@ -92,20 +92,20 @@ function OurAssociation({ club, association }: { club: Club; association: Affili
   const path = clubsSide(club.id, association.id);
   const joined = association.status === 'joined';
   return (
-    <Card flush>
-      <ListRow
-        icon={joined ? 'hub' : 'hourglass-top'}
-        title={association.name}
-        detail={joined ? 'Your club is a member' : 'Waiting for its admins to accept'}
-        trailing={
-          <RowButton
-            label={joined ? 'Leave' : 'Stop asking'}
-            about={association.name}
-            action={() => (joined ? partIfAgreed(path, 'Leave', club, association) : api.delete(path))}
-          />
-        }
+    <>
+      <Card flush>
+        <ListRow
+          icon={joined ? 'hub' : 'hourglass-top'}
+          title={association.name}
+          detail={joined ? 'Your club is a member' : 'Waiting for its admins to accept'}
+        />
+      </Card>
+      <RowButton
+        label={joined ? 'Leave' : 'Stop asking'}
+        about={association.name}
+        action={() => (joined ? partIfAgreed(path, 'Leave', club, association) : api.delete(path))}
       />
-    </Card>
+    </>
   );
 }
 

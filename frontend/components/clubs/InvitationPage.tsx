@@ -40,7 +40,7 @@ export function InvitationPage() {
   return (
     <Screen
       title="Become an admin"
-      subtitle="Admins publish draws, leagues and results"
+      subtitle="Admins enter draws and results"
       parent="/settings"
       footer={<SubmitBar label="Accept invitation" {...accepting} />}
     >

@@ -41,7 +41,11 @@ export function Sheet({ title, onClose, children, footer, flush }: Props) {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.padded}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={!flush && styles.padded}
+          >
             {children}
           </ScrollView>
           {footer && <Column style={styles.footer}>{footer}</Column>}
