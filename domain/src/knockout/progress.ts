@@ -3,7 +3,7 @@ import { itemPath } from '../items';
 import type { Game } from '../reminders';
 import { goesBy } from './entryList';
 import type { Competition, Entrant, NextTie, ShownTie, Tie } from './schemas';
-import { type DrawSheet, type SheetReader, isDecided, isIn, isReady, readSheet } from './sheet';
+import { type DrawSheet, type SheetReader, isDecided, isIn, isReady, placeAfter, readSheet } from './sheet';
 import { sayPairing, sideName, stageName, stageTitle } from './words';
 
 export const showTie = (tie: Tie, timeZone: string): ShownTie => ({
@@ -25,10 +25,15 @@ export const isPast = (playBy: string | null | undefined, today: string) => play
 /** The first tie still to play, or else the final. Its round is the one under way. */
 export const currentTie = ({ ties }: DrawSheet) => ties.find((tie) => !isDecided(tie)) ?? ties.at(-1);
 
-/** The tie that is ready to score after this one, going round to the top of the sheet if need be. */
-export function nextReadyTie({ ties }: DrawSheet, afterId: string) {
-  const index = ties.findIndex(({ id }) => id === afterId);
-  return [...ties.slice(index + 1), ...ties.slice(0, index)].find(isReady);
+/** The next tie that is ready to score, going round to the top if need be, or else one that this will make ready. */
+export function nextReadyTie(draw: DrawSheet, tie: Tie) {
+  const index = draw.ties.indexOf(tie);
+  const ready = [...draw.ties.slice(index + 1), ...draw.ties.slice(0, index)].find(isReady);
+  const onward = readSheet(draw).tieAt(placeAfter(tie));
+  return (
+    ready ??
+    (onward && !isDecided(onward) && (onward.sideAId ?? onward.sideBId) && isReady(tie) ? onward : undefined)
+  );
 }
 
 /** An entrant's next tie, or the one that was their last. */

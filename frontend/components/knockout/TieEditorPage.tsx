@@ -73,7 +73,7 @@ function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
   const wantsNext = useRef(false);
 
   const isDraft = competition.status === 'draft';
-  const next = isDraft ? undefined : nextReadyTie(competition, tie.id);
+  const next = isDraft ? undefined : nextReadyTie(competition, tie);
 
   async function send(edit: TieEdit) {
     const saved = await withVersion((version) =>

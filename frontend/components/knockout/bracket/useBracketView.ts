@@ -28,6 +28,8 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
   const downRef = useRef<ScrollView>(null);
   const acrossRef = useRef<Animated.ScrollView>(null);
   const offset = useRef(0);
+  // A scroll is reported from another thread, perhaps to a handler from before the last move.
+  const leadNow = useRef(0);
 
   const firstRound = rounds[0]?.round ?? 0;
   const grid = gridFor(width, rounds.length, useTextScale(), longestName);
@@ -42,16 +44,20 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
   const top = Math.max(0, Math.min(wanted, layout.height - height));
   const left = lead * grid.column;
 
+  // Once the reader has scrolled or swiped, the view is theirs until the next move.
+  const hasScrolled = scrolled?.anchor === anchor;
+  const restsDown = hasScrolled ? undefined : top;
   useLayoutEffect(() => {
-    offset.current = top;
-    downRef.current?.scrollTo({ y: top, animated: false });
-  }, [anchor, top]);
+    if (restsDown === undefined) return;
+    offset.current = restsDown;
+    downRef.current?.scrollTo({ y: restsDown, animated: false });
+  }, [anchor, restsDown]);
 
-  // A swipe is still under the finger, and will come to rest by itself.
   const restsAt = anchor.y === undefined ? left : undefined;
   useLayoutEffect(() => {
+    leadNow.current = lead;
     if (restsAt !== undefined) acrossRef.current?.scrollTo({ x: restsAt, animated: false });
-  }, [anchor, restsAt]);
+  }, [anchor, lead, restsAt]);
 
   useEffect(() => {
     const timer = previous && setTimeout(setPrevious, MOVE_MS * 2, undefined);
@@ -64,7 +70,7 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
   }
 
   const step = grid.pitch * 2;
-  const y = scrolled?.anchor === anchor ? scrolled.y : top;
+  const y = hasScrolled ? scrolled.y : top;
   const slide = previous && restsAt !== undefined ? Math.sign(left - previous.x) * grid.pitch : 0;
   const departure = previous && { layout: previous.layout, shift: { x: slide, y: top - previous.y } };
 
@@ -84,7 +90,9 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
 
     onLayout({ nativeEvent: { layout: size } }: LayoutChangeEvent) {
       // A browser measures a screen that is behind another as nothing.
-      if (size.width > 0) setSize({ width: size.width, height: size.height });
+      if (size.width === 0) return;
+      setSize({ width: size.width, height: size.height });
+      if (size.width !== width) setAnchor({ round: anchor.round, slot: anchor.slot });
     },
 
     onScrollDown(to: number) {
@@ -101,7 +109,7 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
     /** The leftmost round in view leads. The branch at the top of the screen stays there. */
     onSwipe(to: number) {
       const next = Math.max(0, Math.min(to, lastLead));
-      if (next === lead) return;
+      if (next === leadNow.current) return;
       const leading = layout.middles[lead] ?? [];
       const slot = leading.findIndex((at) => at !== undefined && at > offset.current);
       const inView = slot < 0 ? leading.length - 1 : slot;

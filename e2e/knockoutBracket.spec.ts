@@ -1,0 +1,96 @@
+import { DESKTOP } from '../tools/browser';
+import { playTies, publishedCompetition } from '../tools/competitions';
+import { button } from './support/find';
+import { expectShown, roundTab, tieCard, typeScore } from './support/knockout';
+import { expect, test } from './support/test';
+
+const WHOLE = { ratio: 1 };
+
+async function find(page, name) {
+  await button(page, 'Find a name').click();
+  await page.getByLabel('Search by name').fill(name);
+  await page.getByLabel('Search by name').press('Enter');
+}
+
+test('every tie of 17 entrants can be reached on a phone, and none is clipped', async ({ setting, open }) => {
+  const { id } = await publishedCompetition(setting, 17);
+  const page = await open(setting.bowler, `/competitions/${id}`);
+  let number = 1;
+  for (const [name, count] of Object.entries({
+    'Preliminary round': 1,
+    'Round 1': 8,
+    'Quarter-finals': 4,
+    'Semi-finals': 2,
+    Final: 1,
+  })) {
+    await roundTab(page, name).click();
+    await expect(tieCard(page, number)).toBeInViewport(WHOLE);
+    for (const last = number + count; number < last; number++) {
+      await tieCard(page, number).evaluate((card) => card.scrollIntoView({ block: 'center' }));
+      await expect(tieCard(page, number)).toBeInViewport(WHOLE);
+    }
+  }
+});
+
+test('the draw opens on the current round, and scrolling sideways goes a round at a time', async ({
+  setting,
+  open,
+}) => {
+  const { id } = await publishedCompetition(setting, 16);
+  await playTies(setting.admin, id, 8);
+  const page = await open(setting.bowler, `/competitions/${id}`);
+  await expect(tieCard(page, 9)).toBeInViewport(WHOLE);
+
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(200, 0);
+  await expect(roundTab(page, 'Semi-finals')).toHaveAttribute('aria-selected', 'true');
+  for (const number of [13, 14]) await expect(tieCard(page, number)).toBeInViewport(WHOLE);
+  await page.mouse.wheel(-200, 0);
+  await expect(roundTab(page, 'Quarter-finals')).toHaveAttribute('aria-selected', 'true');
+  await expect(tieCard(page, 9)).toBeInViewport(WHOLE);
+});
+
+test('a desktop shows every round side by side', async ({ setting, open }) => {
+  const { id } = await publishedCompetition(setting, 13);
+  const page = await open(setting.bowler, `/competitions/${id}`, { viewport: DESKTOP });
+  for (const number of [1, 6, 10, 12]) await expect(tieCard(page, number)).toBeInViewport(WHOLE);
+});
+
+test('the last first-round tie of 512 is found by name and scored', async ({ setting, open }) => {
+  const { id } = await publishedCompetition(setting, 512);
+  const page = await open(setting.admin, `/competitions/${id}`);
+  await find(page, '512');
+  await expect(tieCard(page, 256)).toBeInViewport(WHOLE);
+  expect(await page.getByRole('button', { name: /^Tie / }).count()).toBeLessThan(40);
+  await tieCard(page, 256).click();
+  await typeScore(page, 7, 21);
+  await button(page, 'Save').click();
+
+  await expect(tieCard(page, 256)).toBeInViewport(WHOLE);
+  await roundTab(page, 'Round 2').click();
+  await expect(tieCard(page, 384)).toBeInViewport(WHOLE);
+  await expect(tieCard(page, 384)).toHaveAccessibleName(/Winner of tie 255 v Player 512/);
+});
+
+test('"This is me" is remembered, and Competitions then opens with my next ties', async ({
+  setting,
+  open,
+}) => {
+  await publishedCompetition(setting, ['Siân Lee', 'Bob Ray'], { playBy: { 1: '2099-05-08' } });
+  const { id } = await publishedCompetition(setting, ['Cy & Di', 'Ed & Siân Lee'], {
+    name: 'Pairs',
+    format: 'pairs',
+  });
+  const page = await open(setting.bowler, `/competitions/${id}`);
+  await find(page, 'sian');
+  await button(page, 'This is me').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Siân Lee' }).click();
+  await expect(button(page, 'Not me')).toBeVisible();
+
+  await page.goto(setting.bowler.url);
+  await expectShown(page, 'Your next ties');
+  await expect(page.getByRole('button', { name: 'v Cy & Di' })).toContainText('They challenge');
+  await expect(page.getByRole('button', { name: 'v Bob Ray' })).toContainText(
+    /You challenge.*Play by Fri 8 May/,
+  );
+});
