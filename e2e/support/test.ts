@@ -21,7 +21,10 @@ export const test = base.extend({
   /** A new club: `{ admin, bowler, club }`. */
   setting: async ({ server }, provide) => provide(await newClub(server.url)),
 
-  /** `open(member, path, options)` signs a member in on a browser of their own. A script error fails the test. */
+  /**
+   * `open(member, path, options)` signs a member in on a browser of their own.
+   * A script error fails the test, and so does reaching for another host, which the page's policy reports.
+   */
   open: async ({ browser }, provide) => {
     const contexts = [];
     const errors = [];
@@ -30,6 +33,7 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.message));
+      page.on('console', (line) => /Content Security Policy/.test(line.text()) && errors.push(line.text()));
       await signIn(page, member, path);
       return page;
     });

@@ -1,13 +1,14 @@
 import type { FastifyPluginAsync } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { field, missing } from '@bowls/domain/common';
 import type { Context } from '../context';
 import { ROUTES } from '../routes';
 import { identify } from '../services/accounts/sessions';
 import { itemSender } from './sendItem';
+import { validate } from './validate';
 
 export const api: FastifyPluginAsync<{ context: Context }> = async (app, { context }) => {
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(validate);
   app.setSerializerCompiler(serializerCompiler);
   app.decorateRequest('caller');
   app.decorateReply('sendItem', itemSender(context));

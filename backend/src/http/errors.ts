@@ -26,6 +26,7 @@ const OUTAGES = {
 };
 
 const MAX_FIELDS_NAMED = 20;
+const LONGEST_FIELD_NAME = 80;
 
 function refusalOf(error: FastifyError) {
   if (error instanceof Refusal) return error;
@@ -33,7 +34,8 @@ function refusalOf(error: FastifyError) {
     const faults = error.validation
       .slice(0, MAX_FIELDS_NAMED)
       .map(
-        ({ instancePath, message = '' }) => [instancePath.slice(1).replaceAll('/', '.'), message] as const,
+        ({ instancePath, message = '' }) =>
+          [instancePath.slice(1, LONGEST_FIELD_NAME).replaceAll('/', '.'), message] as const,
       );
     const message = faults[0]?.filter(Boolean).join(': ') ?? error.message;
     return new Refusal('rule', 'invalid', message, { fields: Object.fromEntries(faults.toReversed()) });
