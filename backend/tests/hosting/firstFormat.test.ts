@@ -1,0 +1,63 @@
+import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { playTies } from '../../../tools/competitions';
+import { keptFile } from '../../../tools/firstFormat/kept';
+import { mailbox } from '../../../tools/mailbox';
+import { migrate } from '../../src/database/migrate';
+import { databaseFile } from '../../src/database/open';
+import { client, startServer } from '../support/server';
+import { SQLITE, scratchSite } from './support/site';
+
+// If these fail, change the code or add a migration. The kept files are what real hosts have.
+const { madeAt, members, screens } = JSON.parse(readFileSync(keptFile('site.json'), 'utf8'));
+
+/** The first release's database, where a host who upgrades has it. */
+async function siteInFirstFormat() {
+  const site = await scratchSite(SQLITE);
+  mkdirSync(site.env.DATA_DIR);
+  copyFileSync(keptFile('site.sqlite'), databaseFile(site.config));
+  return site;
+}
+
+async function restoredSite() {
+  const site = await scratchSite();
+  expect(await site.run('restore', keptFile('site.sqlite'))).toMatchObject({ code: 0 });
+  return site;
+}
+
+test.each([
+  ['upgraded in place', siteInFirstFormat],
+  ['restored from a backup', restoredSite],
+])("the first release's data, %s, keeps every row, reads as it did and takes a result", async (_, open) => {
+  const site = await open();
+  const post = await mailbox();
+  onTestFinished(post.stop);
+  const { url, close } = await startServer(
+    { ...site.env, SMTP_URL: post.url, LOG_LEVEL: 'error' },
+    { now: () => new Date(madeAt) },
+  );
+  onTestFinished(close);
+  const now = await site.contents();
+  for (const [table, rows] of Object.entries(await (await siteInFirstFormat()).contents())) {
+    expect(now[table], table).toHaveLength(rows.length);
+  }
+
+  const signedIn = {};
+  for (const [who, { answers, ...credentials }] of Object.entries(members)) {
+    signedIn[who] = client(url, (await client(url).post('/auth/email', credentials)).token);
+    for (const [path, answer] of Object.entries(answers))
+      expect(await signedIn[who].get(path), path).toMatchObject(answer);
+  }
+  const [id] = /[\da-f-]{36}/.exec(screens.draw);
+  expect((await playTies(signedIn.admin, id)).status).toBe('complete');
+});
+
+test('an upgraded database has the same tables as a new one, so no released migration has been edited', async () => {
+  const schemaOf = (site) =>
+    site.query(async (db) => {
+      await migrate(db);
+      return (await sql`select sql from sqlite_master order by name`.execute(db)).rows;
+    });
+  expect(await schemaOf(await siteInFirstFormat())).toEqual(await schemaOf(await scratchSite(SQLITE)));
+});
