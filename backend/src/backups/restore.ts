@@ -7,7 +7,7 @@ import type { Config } from '../config';
 import { copyRows, readSqliteTable, tablesInOrder } from '../database/copyRows';
 import { formatOf, migrate } from '../database/migrate';
 import { databaseFile, openDatabase, using } from '../database/open';
-import { copySqlite, openSqlite } from '../database/sqlite';
+import { copySqlite, isBusy, openSqlite } from '../database/sqlite';
 import type { Db } from '../database/tables';
 import { countListeners } from '../push/postgresBus';
 import { pathBefore } from './shelf';
@@ -60,7 +60,7 @@ function isOpenElsewhere(path: string) {
     file.pragma('journal_mode = delete');
     return false;
   } catch (error) {
-    return error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY';
+    return isBusy(error);
   } finally {
     file.close();
   }

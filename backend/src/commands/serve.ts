@@ -2,17 +2,21 @@ import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { IN_MEMORY, blame, readConfig } from '../config';
+import { claimDataFolder } from '../database/open';
 
 // Within the 30 seconds that the compose file allows, and systemd's 90.
 const GRACE_MS = 20_000;
 
 export async function serve() {
   const config = readConfig(process.env);
+  const isOnFile = !config.DATABASE_URL && config.DATA_DIR !== IN_MEMORY;
+  const release = isOnFile && (await claimDataFolder(config));
   // The built server is in dist/server, beside dist/web.
   const { app, context } = await buildApp(config, {
     webRoot: fileURLToPath(new URL('../web', import.meta.url)),
   });
-  if (!config.DATABASE_URL && config.DATA_DIR !== IN_MEMORY && config.DAILY_BACKUPS > 0) {
+  if (release) app.addHook('onClose', release);
+  if (isOnFile && config.DAILY_BACKUPS > 0) {
     const { keepDailyBackups } = await import('../backups/shelf');
     app.addHook('onClose', keepDailyBackups(context));
   }

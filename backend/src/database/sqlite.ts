@@ -57,3 +57,18 @@ export async function copySqlite(from: string, to: string) {
     copy.close();
   }
 }
+
+/** Takes a lock that the system lets go of however the process ends. Returns its release, or nothing if it is held. */
+export function takeLock(path: string) {
+  const file = new Database(path, { timeout: 0 });
+  try {
+    file.exec('pragma journal_mode = memory; begin exclusive');
+    return async () => void file.close();
+  } catch (error) {
+    file.close();
+    if (!isBusy(error)) throw error;
+  }
+}
+
+export const isBusy = (error: unknown) =>
+  error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY';

@@ -43,6 +43,7 @@ test('start-up stops with one line that names the setting at fault', async () =>
     [{ PORT: 'eighty' }, /^PORT: Use a whole number/],
     [{ PORT: port }, /^HOST and PORT: .*already in use/],
     [{ DATA_DIR: site.file('plain/data') }, /^DATA_DIR: .*not a directory/],
+    [{ DATA_DIR: site.env.DATA_DIR }, /^DATA_DIR: Another server is using this folder/],
     // Our own web server: something answers, but not as PostgreSQL would.
     [{ DATABASE_URL: `postgres://bowls:secret@127.0.0.1:${port}/bowls` }, /^DATABASE_URL: (?!.*secret)/],
   ];
