@@ -13,6 +13,7 @@ export interface Sheet {
 
 // Room for a full league with a heading over every date.
 const MAX_ROWS = 2 * LIMITS.leagueFixtures;
+const SAMPLE_BYTES = 8192;
 const MAX_COLUMNS = 100;
 // Longer than any name, so that one which is too long is still refused, but short enough to quote.
 const LONGEST_CELL = 2 * LIMITS.name;
@@ -44,7 +45,14 @@ function sheetOf(name: string, grid: string[][], linesIn: (cells: string[]) => n
 }
 
 function textSheet(bytes: Buffer) {
-  const possible: string[] = chardet.analyse(bytes).map(({ name }) => name);
+  // Plain ASCII tells the detector nothing, and a whole season of it takes longer than all the rest.
+  const telling = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 127),
+  );
+  const possible: string[] = chardet
+    .analyse(bytes.subarray(telling, telling + SAMPLE_BYTES))
+    .map(({ name }) => name);
   const encoding = ENCODINGS.find((name) => possible.includes(name)) ?? 'windows-1252';
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const parse = (delimiter: string, preview = 0) => Papa.parse<string[]>(text, { delimiter, preview }).data;

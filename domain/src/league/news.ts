@@ -1,4 +1,4 @@
-import { counted, sayDate } from '../common';
+import { LIMITS, counted, sayDate } from '../common';
 import { itemPath } from '../items';
 import { type FixtureChange, isSameResult } from './fixtures';
 import { hasResult } from './results';
@@ -8,6 +8,9 @@ import { sayFixture, sayPairing, sayWhenAndWhere } from './words';
 type Scoring = Pick<League, 'scoring'>;
 
 const MOST_RESULTS_NAMED = 12;
+
+// A full night of the largest league.
+const MOST_LINES = LIMITS.teams / 2;
 
 export const fixturePath = ({ leagueId, id }: Pick<Fixture, 'id' | 'leagueId'>) =>
   `${itemPath('league', leagueId)}/fixtures/${id}`;
@@ -72,7 +75,7 @@ export function fixtureNews(changes: FixtureChange[], removed: Fixture[], league
   const query = `?view=fixtures${isOneNight ? `&date=${first?.after.date}` : ''}`;
   return {
     history:
-      isOneNight && removed.length === 0
+      changes.length + removed.length <= MOST_LINES
         ? linesFor(changes, removed)
         : [
             { summary },

@@ -65,5 +65,5 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.green, backgroundColor: colors.greenTint },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

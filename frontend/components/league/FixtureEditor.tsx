@@ -48,7 +48,7 @@ export function FixtureEditor({ league, query, fixture }: LeagueProps & { fixtur
     },
   });
   const { control } = form;
-  const { isDirty, dirtyFields } = useFormState({ control });
+  const { isDirty, dirtyFields, isSubmitSuccessful } = useFormState({ control });
   const [home, away] = useWatch({ control, name: ['home', 'away'] });
   const finish = useFinish(league, isDirty);
   const { withVersion, isOvertaken } = useEditedVersion(fixture?.version, query.refetch);
@@ -111,7 +111,7 @@ export function FixtureEditor({ league, query, fixture }: LeagueProps & { fixtur
         title={fixture ? 'Edit fixture' : 'Add a fixture'}
         footer={<SubmitBar label="Save" {...saving} />}
       >
-        {fixture && isOvertaken && !saving.busy && (
+        {fixture && isOvertaken && !saving.busy && !isSubmitSuccessful && (
           <Banner tone="warning" message={`Someone else has just saved: ${sayFixture(fixture, league)}`} />
         )}
         {fixture ? result : teams}

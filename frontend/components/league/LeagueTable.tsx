@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import {
   Platform,
   type StyleProp,
@@ -25,12 +25,16 @@ import { TeamRow } from './TeamRow';
 import { openTeam, useMyTeam } from './useMyTeam';
 import { type TableLayout, useTableLayout } from './useTableLayout';
 
+const ROWS_ON_A_SCREEN = 14;
+
 export function LeagueTable({ league }: { league: League }) {
   const styles = useStyles();
   const [measured, setMeasured] = useState<number>();
   const guess = Math.min(useWindowDimensions().width, PAGE_WIDTH) - 2 * space.lg;
   const myTeam = useMyTeam(league);
   const table = leagueTable(league);
+  // A long table shows its top at once, and the rest a moment later.
+  const drawn = useDeferredValue(Infinity, ROWS_ON_A_SCREEN);
   const layout = useTableLayout(table, measured ?? guess);
 
   return (
@@ -38,7 +42,7 @@ export function LeagueTable({ league }: { league: League }) {
       <Card flush>
         <View role="table" aria-label="League table">
           <Headings layout={layout} />
-          {table.map((row, index) => (
+          {table.slice(0, drawn).map((row, index) => (
             <TeamRow
               key={row.team}
               row={row}

@@ -59,7 +59,7 @@ function Night({ league, query, days, day }: LeagueProps & { days: MatchDay[]; d
     resolver: zodResolver(resultsForm),
     defaultValues: { results: opened.fixtures.map(typedResult) },
   });
-  const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const { isDirty, dirtyFields, isSubmitSuccessful } = useFormState({ control: form.control });
   const handles = useRef<(ResultHandle | null)[]>([]);
   const finish = useFinish(league, isDirty);
   const { withVersion } = useEditedVersion(league.revision, query.refetch);
@@ -102,7 +102,7 @@ function Night({ league, query, days, day }: LeagueProps & { days: MatchDay[]; d
         <DateStepper days={days} date={opened.date} onChange={moveTo} />
         {games.map(({ first, now }, index) => (
           <Card key={first.id}>
-            {now.version !== first.version && !saving.busy && (
+            {now.version !== first.version && !saving.busy && !isSubmitSuccessful && (
               <Banner tone="warning" message={`Someone else has just saved: ${sayFixture(now, league)}`} />
             )}
             <ResultFields
