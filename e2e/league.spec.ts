@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { DESKTOP, PHONE } from '../tools/browser';
 import { newLeague, numberedTeams } from '../tools/leagues';
+import { button } from './support/find';
 import { expect, test } from './support/test';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const box = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 const rowOf = (page, team) =>
   page.getByRole('row').filter({ has: page.getByRole('rowheader', { name: team }) });
@@ -64,6 +64,7 @@ test('a secretary creates a league on a phone, generates its fixtures and starts
 }) => {
   const page = await open(setting.admin, '/leagues', { viewport: PHONE });
   await button(page, 'Create league').click();
+  await page.reload();
   await box(page, 'League name').fill('Pairs 2027');
   await button(page, 'Save league').click();
   await expect(page.getByRole('alert')).toHaveText('A league needs at least two teams');

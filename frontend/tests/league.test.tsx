@@ -7,12 +7,10 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 // A file whose address is also its contents.
 jest.mock('expo-file-system', () => ({
   ...jest.requireActual('expo-file-system'),
-  File: class {
-    constructor(uri) {
-      const bytes = new TextEncoder().encode(uri);
-      Object.assign(this, { size: bytes.length, arrayBuffer: async () => bytes.buffer });
-    }
-  },
+  File: jest.fn((uri) => ({
+    size: uri.length,
+    arrayBuffer: async () => new TextEncoder().encode(uri).buffer,
+  })),
 }));
 
 const NIGHT = [

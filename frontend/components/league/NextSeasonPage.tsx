@@ -1,13 +1,13 @@
 import { nextSeasonName } from '@bowls/domain/league';
 import { Banner } from '../common/Banner';
 import { LeagueGate, type LeagueProps } from './LeagueGate';
-import { NewLeague } from './NewLeaguePage';
+import { NewLeagueForm } from './NewLeagueForm';
 
 export const NextSeasonPage = () => <LeagueGate page={NextSeason} adminOnly />;
 
 function NextSeason({ league }: LeagueProps) {
   return (
-    <NewLeague
+    <NewLeagueForm
       title="Start next season"
       subtitle={`From ${league.name}`}
       parent={`/leagues/${league.id}`}
@@ -18,6 +18,6 @@ function NextSeason({ league }: LeagueProps) {
         tone="plain"
         message="This makes a new league with the same teams and points. The old one stays as it is."
       />
-    </NewLeague>
+    </NewLeagueForm>
   );
 }
