@@ -1,1 +1,3 @@
-export { RegisterPage as default } from '@/components/accounts/RegisterPage';
+import { lazyPage } from '@/components/shell/lazyPage';
+
+export default lazyPage(async () => (await import('@/components/accounts/RegisterPage')).RegisterPage);

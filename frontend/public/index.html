@@ -19,6 +19,7 @@
       body {
         overflow: hidden;
         margin: 0;
+        text-rendering: geometricPrecision;
         background: #f3f7f4;
       }
       #root {

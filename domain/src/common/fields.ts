@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from './limits';
 
+// Or zod would try `eval`, which the web app's content security policy reports as a violation.
+z.config({ jitless: 'document' in globalThis });
+
 // PostgreSQL cannot store NUL or half a surrogate pair, and no name needs a control character.
 const UNSTORABLE = /[\0-\b\v\f\x0e-\x1f\x7f\ud800-\udfff]/u;
 

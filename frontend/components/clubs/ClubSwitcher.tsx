@@ -7,6 +7,7 @@ import { Icon } from '../common/Icon';
 import { type MenuEntry, MenuSheet } from '../common/Menu';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
+import { BAND_TEXT_GROWTH } from '../shell/Band';
 import { space } from '../theme';
 import { describeClub } from './describeClub';
 
@@ -25,7 +26,13 @@ export function ClubSwitcher({ club }: { club: Club }) {
         onPress={() => setOpen(true)}
         style={styles.switcher}
       >
-        <Text variant="strong" color="onBand" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="strong"
+          color="onBand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAND_TEXT_GROWTH}
+          style={styles.name}
+        >
           {club.name}
         </Text>
         <Icon name="expand-more" color="onBand" />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space, useTextScale } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Tappable } from './Tappable';
@@ -17,6 +17,8 @@ interface Props {
 }
 
 export function ListRow({ title, detail, icon, onPress, trailing, danger }: Props) {
+  // With less room than this for its words, what trails them moves to a line of its own.
+  const main = [styles.main, { flexBasis: 150 * useTextScale() }];
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? 'error' : 'green'} />}
@@ -36,11 +38,11 @@ export function ListRow({ title, detail, icon, onPress, trailing, danger }: Prop
   return (
     <Row gap="sm" wrap style={styles.row}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.main}>
+        <Tappable onPress={() => onPress()} style={main}>
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {trailing}
     </Row>
@@ -51,7 +53,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   main: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type Palette, type, useColors } from '../theme';
+import { type Palette, cappedType, type, useColors } from '../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof type;
@@ -18,6 +18,7 @@ export function Text({ variant = 'body', color = 'text', level, centred, grow, s
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[
         faces[variant],
+        rest.maxFontSizeMultiplier ? cappedType(variant, rest.maxFontSizeMultiplier) : undefined,
         { color: colors[color] },
         centred && styles.centred,
         grow && styles.grow,

@@ -2,6 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View, type ViewProps } from 'react-native';
 import { radius, themed, useColors } from '../theme';
 
+/** The band does not scroll, so its words grow only this much with the text size and leave room for the page. */
+export const BAND_TEXT_GROWTH = 1.35;
+
 /** The green ground, with two faint circles, of headers and of the sign-in panel. */
 export function Band({ children, style, circle = 140, ...rest }: ViewProps & { circle?: number }) {
   const colors = useColors();

@@ -1,23 +1,12 @@
 import { findFocusedRoute, useNavigation } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack, router, useUnstableGlobalHref } from 'expo-router';
+import { router, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
-import { useLiveCache } from '@/hooks/useLiveCache';
-import { PushContext } from '@/hooks/usePush';
-import { useServiceWorker } from '@/lib/serviceWorker';
-import { keepCopies } from '@/services/keptCopies';
-import { streamChannel } from '@/services/push/streamChannel';
-import { newQueryClient } from '@/services/queryClient';
-import { restoreRemembered } from '@/store/remembered';
-import { type Session, useSession } from '@/store/session';
-import { useNoticeAlerts } from '../notices/useNoticeAlerts';
-import { useCardQueue } from '../scorecards/useCardQueue';
-import { useReminderAlerts } from '../reminders/useReminderAlerts';
-import { useIsWide } from '../theme';
-import { Sidebar } from './Sidebar';
+import { useSession } from '@/store/session';
+import { lazyPage } from './lazyPage';
 
-/** Everything behind the sign-in. Each sign-in gets a cache and a connection of its own. */
+const Account = lazyPage(async () => (await import('./AccountFrame')).AccountFrame);
+
+/** Everything behind the sign-in. */
 export function MemberFrame() {
   const session = useSession((state) => state.session);
   return session ? <Account key={session.token} {...session} /> : <ToSignIn />;
@@ -33,41 +22,4 @@ function ToSignIn() {
     router.replace({ pathname: '/sign-in', params: isWorthReturning ? { next: wanted } : {} });
   }, [wanted]);
   return null;
-}
-
-function Account({ token, userId }: Session) {
-  const [client] = useState(newQueryClient);
-  const [channel] = useState(() => streamChannel({ token, userId }));
-  const [restored, setRestored] = useState(false);
-
-  useEffect(() => {
-    const keeping = keepCopies(client, userId);
-    void Promise.allSettled([keeping, restoreRemembered(userId)]).then(() => setRestored(true));
-    return () => void keeping.then((stop) => stop());
-  }, [client, userId]);
-
-  // Only once the screens are listening, so that no replayed notice goes unheard.
-  useEffect(() => (restored ? channel.register() : undefined), [channel, restored]);
-
-  return (
-    <QueryClientProvider client={client}>
-      <PushContext value={channel}>{restored && <Screens />}</PushContext>
-    </QueryClientProvider>
-  );
-}
-
-function Screens() {
-  useLiveCache();
-  useNoticeAlerts();
-  useServiceWorker();
-  useCardQueue();
-  useReminderAlerts();
-  return (
-    <View style={{ flex: 1, flexDirection: 'row' }}>
-      {useIsWide() && <Sidebar />}
-      <View style={{ flex: 1 }}>
-        <Stack screenOptions={{ headerShown: false }} />
-      </View>
-    </View>
-  );
 }

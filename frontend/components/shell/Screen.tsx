@@ -7,9 +7,12 @@ import { usePageTitle } from '@/hooks/usePageTitle';
 import { goBack } from '@/lib/navigation';
 import { Column, Row } from '../common/layout';
 import { Text } from '../common/Text';
-import { PAGE_WIDTH, space, themed } from '../theme';
-import { Band } from './Band';
+import { PAGE_WIDTH, space, themed, useIsWide } from '../theme';
+import { BAND_TEXT_GROWTH, Band } from './Band';
 import { BandButton } from './BandButton';
+
+// As many letters as fit one line of a small phone's band in the larger type.
+const SHORT_TITLE = 14;
 
 export interface ScreenProps {
   title: string;
@@ -44,6 +47,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const bottom = { paddingBottom: aboveTabs ? 0 : insets.bottom };
+  const isCramped = !useIsWide() && title.length > SHORT_TITLE;
+  const bandText = { color: 'onBand', numberOfLines: 2, maxFontSizeMultiplier: BAND_TEXT_GROWTH } as const;
   usePageTitle(title);
 
   return (
@@ -51,11 +56,11 @@ export function Screen({
       <Band style={[styles.band, { paddingTop: insets.top + space.md }]}>
         {parent && <BandButton icon="arrow-back" label="Back" onPress={() => goBack(parent)} />}
         <Column gap="none" grow>
-          <Text variant="title" color="onBand" level={1} numberOfLines={2}>
+          <Text variant={isCramped ? 'heading' : 'title'} level={1} {...bandText}>
             {title}
           </Text>
           {typeof subtitle === 'string' ? (
-            <Text variant="small" color="onBand" numberOfLines={2}>
+            <Text variant="small" {...bandText}>
               {subtitle}
             </Text>
           ) : (

@@ -7,6 +7,9 @@ import { Text } from '../common/Text';
 import { radius, space, themed, useIsWide } from '../theme';
 import { TABS } from './tabs';
 
+// Five labels cannot double in size and stay side by side. The band names the open tab in larger type.
+const LABEL_GROWTH = 1.15;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   if (useIsWide()) return null;
@@ -34,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View style={[styles.lozenge, current && styles.lit]}>
                 <Icon name={icon} color={color} />
               </View>
-              <Text variant="tag" color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
+              <Text variant="tag" color={color} maxFontSizeMultiplier={LABEL_GROWTH}>
                 {label}
               </Text>
             </Tappable>
@@ -52,6 +55,4 @@ const useStyles = themed((colors) => ({
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   lozenge: { paddingHorizontal: space.md, paddingVertical: 2, borderRadius: radius.round },
   lit: { backgroundColor: colors.greenTint },
-  // Five labels cannot double in size and stay side by side; the header names the tab in full size.
-  label: { fontSize: 12, lineHeight: 16 },
 }));

@@ -24,6 +24,14 @@ const face = (family: keyof typeof FONT_FILES, size: number, line: number): Text
   lineHeight: scalable(line),
 });
 
+/** What `maxFontSizeMultiplier` does on a phone, for a browser. */
+export function cappedType(variant: keyof typeof type, multiplier: number): TextStyle | undefined {
+  if (!onWeb) return;
+  const capped = (rem: unknown) =>
+    `min(${rem}, ${parseFloat(String(rem)) * 16 * multiplier}px)` as unknown as number;
+  return { fontSize: capped(type[variant].fontSize), lineHeight: capped(type[variant].lineHeight) };
+}
+
 export const type = {
   display: face('BowlsHeading', 28, 36),
   title: face('BowlsHeading', 22, 28),
