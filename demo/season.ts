@@ -5,6 +5,7 @@ import { enterFixtures } from './fixtures';
 import { enterCompetitions } from './knockout';
 import { enterLeagues } from './leagues';
 import { enterLiveEvents } from './live';
+import { readOlderNotices } from './notices';
 import { enterScorecards } from './scorecards';
 
 const PARTS: ((setting: Setting) => Promise<unknown>)[] = [
@@ -14,6 +15,7 @@ const PARTS: ((setting: Setting) => Promise<unknown>)[] = [
   enterLiveEvents,
   enterScorecards,
   enterAssociation,
+  readOlderNotices,
 ];
 
 /** A made-up club with a season under way, entered through the API as its secretary would. */

@@ -11,4 +11,6 @@ export const vault = {
   read: () => SecureStore.getItemAsync(KEY, options),
   write: (value: string) => SecureStore.setItemAsync(KEY, value, options),
   clear: () => SecureStore.deleteItemAsync(KEY, options),
+  /** Hears another tab sign in or out. A phone has only the one. */
+  onChange(_hear: (value: string | null) => void) {},
 };

@@ -36,7 +36,7 @@ export async function request<Answer>(config: AxiosRequestConfig): Promise<Answe
   } catch (error) {
     const failure = failureOf(error);
     const isTokenRefused = failure instanceof Failure && failure.answer?.code === 'signed_out';
-    if (isTokenRefused && useSession.getState().session === session)
+    if (session && isTokenRefused && useSession.getState().session === session)
       await endSession({ leftByChoice: false });
     throw failure;
   }

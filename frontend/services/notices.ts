@@ -16,7 +16,7 @@ export const refreshNotices = (client: QueryClient) => client.invalidateQueries(
 export async function countNotice(client: QueryClient, { id, read }: Notice) {
   const { queryKey } = unreadQuery;
   // A count on its way may or may not include this notice; its `upTo` says which.
-  if (client.isFetching({ queryKey })) await client.refetchQueries({ queryKey }, { cancelRefetch: false });
+  if (client.isFetching({ queryKey })) await client.prefetchQuery({ ...unreadQuery, staleTime: 0 });
   client.setQueryData(queryKey, (unread) =>
     unread && !read && Number(id) > Number(unread.upTo)
       ? { ...unread, count: unread.count + 1, upTo: id }

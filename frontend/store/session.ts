@@ -14,6 +14,11 @@ interface SessionState {
 
 export const useSession = create<SessionState>(() => ({ session: null, leftByChoice: false }));
 
+// Or a tab left behind would go on showing one member's drafts to the next.
+vault.onChange((kept) =>
+  useSession.setState({ session: kept ? (JSON.parse(kept) as Session) : null, leftByChoice: true }),
+);
+
 export const useUserId = () => useSession((state) => state.session?.userId ?? '');
 
 export async function restoreSession() {

@@ -31,8 +31,14 @@ export const eventRoutes: Routes = async (api, { context }) => {
       const response = reply.hijack().raw;
       if (response.destroyed) return;
       for (const [name, value = ''] of Object.entries(reply.getHeaders())) response.setHeader(name, value);
+      // Unchunked, each frame is one write to each listener instead of four.
+      response.removeHeader('transfer-encoding');
       response
-        .writeHead(200, { 'content-type': 'text/event-stream', 'x-accel-buffering': 'no' })
+        .writeHead(200, {
+          'content-type': 'text/event-stream',
+          'x-accel-buffering': 'no',
+          connection: 'close',
+        })
         .flushHeaders();
       const stream = new Stream(request.query.stream, request.caller, cursor, response);
       response.once('close', () => hub.remove(stream));

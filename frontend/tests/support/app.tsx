@@ -4,6 +4,10 @@ import { getMockContext } from 'expo-router/testing-library';
 import { beginSession, endSession } from '@/store/session';
 
 export { newClub, newMember } from '../../../tools/client';
+
+// Expo Router's test library stands in for Reanimated, which runs here as it is.
+jest.dontMock('react-native-reanimated');
+
 export const url = process.env.EXPO_PUBLIC_API_URL;
 
 /** Launches the whole app at a path, signed in as `member` if one is given. Timers are real, as the server is. */

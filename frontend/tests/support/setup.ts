@@ -1,6 +1,7 @@
 import '@date-fns/tz';
 import { configure } from '@testing-library/react-native';
 import './notificationCentre';
+import './taskScheduler';
 
 configure({ asyncUtilTimeout: 20_000 });
 
