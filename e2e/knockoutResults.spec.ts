@@ -56,6 +56,9 @@ test('half a score and a level score are explained beside the boxes', async ({ s
     await expectShown(page, message);
     await expect(scoreBoxes(page).first()).toHaveValue(String(a));
   }
+  await page.getByRole('radio', { name: 'Both scratched' }).click();
+  await button(page, 'Save').click();
+  await expect(tieCard(page, 1)).toContainText('Both scratched');
 });
 
 test("the second of two admins sees the first's change and keeps what they typed", async ({

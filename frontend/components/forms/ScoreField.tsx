@@ -31,7 +31,8 @@ export function ScoreField<Values extends FieldValues, Checked>({
   const { box, faulty } = useBoxStyles();
   const { field, fieldState } = useController({ control, name });
   const { ref: register, value, onChange, onBlur } = field;
-  const width = 32 + 56 * useTextScale();
+  const scale = useTextScale();
+  const width = 32 + 56 * scale;
   const error = fieldState.error?.message;
   const inner = useRef<TextInput>(null);
   const handle = () => ({ focus: () => inner.current?.focus() });
@@ -40,8 +41,8 @@ export function ScoreField<Values extends FieldValues, Checked>({
 
   return (
     <Labelled label={label} error={error} hideLabel>
-      <Row>
-        <Column gap="none" grow>
+      <Row wrap>
+        <Column gap="none" style={{ flexGrow: 1, flexBasis: 110 * scale }}>
           <Text variant="heading">{side}</Text>
           {detail ? (
             <Text variant="small" color="quiet">

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { capitalised } from '@bowls/domain/common';
 import { type Competition, type Tie, goesBy, latestTieOf, sayProgress } from '@bowls/domain/knockout';
 import { useIsAdmin } from '@/hooks/useClubs';
-import { Button } from '../common/Button';
+import { Button, IconButton } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Freshness, type Loading } from '../common/Loaded';
 import { Sheet } from '../common/Sheet';
@@ -19,6 +19,7 @@ import { EntrantSearch } from './EntrantSearch';
 import { FollowedEntrant } from './FollowedEntrant';
 import { useOwnNames } from './ownNames';
 import { TieSheet } from './TieSheet';
+import { useIsCramped } from './useIsCramped';
 
 export function CompetitionPage() {
   return (
@@ -38,6 +39,7 @@ function CompetitionScreen({
   const { id, name, format, status, draw, entrants, ties } = competition;
   const params = useLocalSearchParams<{ tie?: string; entrant?: string }>();
   const isAdmin = useIsAdmin(competition.clubId);
+  const isCramped = useIsCramped();
   const ownNames = useOwnNames();
   const bracket = useRef<BracketHandle>(null);
   const [finding, setFinding] = useState(false);
@@ -67,12 +69,16 @@ function CompetitionScreen({
   const edit = () => router.push(competitionHref(id, '/edit'));
   const openTie = (tie: Tie) =>
     isAdmin ? router.push(competitionHref(id, `/ties/${tie.id}`)) : setOpenId(tie.id);
+  const action =
+    status === 'draft'
+      ? ({ icon: 'edit', label: 'Edit', spoken: 'Edit the draft', onPress: edit } as const)
+      : ({ icon: 'search', label: 'Find', spoken: 'Find a name', onPress: () => setFinding(true) } as const);
   const unfollow = () => router.setParams({ entrant: undefined, tie: undefined });
 
   return (
     <Screen
       title={name}
-      subtitle={status === 'draft' ? progress : `${capitalised(format)} · ${progress}`}
+      subtitle={!isCramped && (status === 'draft' ? progress : `${capitalised(format)} · ${progress}`)}
       parent="/"
       fixed={draw !== null}
       actions={<CompetitionMenu competition={competition} isAdmin={isAdmin} />}
@@ -93,19 +99,18 @@ function CompetitionScreen({
           marked={marked}
           onOpen={openTie}
           action={
-            status === 'draft' ? (
-              <Button kind="link" icon="edit" label="Edit" aria-label="Edit the draft" onPress={edit} />
+            isCramped ? (
+              <IconButton color="green" icon={action.icon} label={action.spoken} onPress={action.onPress} />
             ) : (
               <Button
                 kind="link"
-                icon="search"
-                label="Find"
-                aria-label="Find a name"
-                onPress={() => setFinding(true)}
+                icon={action.icon}
+                label={action.label}
+                aria-label={action.spoken}
+                onPress={action.onPress}
               />
             )
           }
-          onRefresh={query.refetch}
           below={(showsByes) => <AboutDraw competition={competition} showsByes={showsByes} />}
         />
       ) : (

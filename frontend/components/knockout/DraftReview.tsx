@@ -7,6 +7,7 @@ import { Row } from '../common/layout';
 import { Text } from '../common/Text';
 import { competitionHref } from './CompetitionGate';
 import { useCompetitionWrite } from './saving';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   competition: Competition;
@@ -15,6 +16,7 @@ interface Props {
 
 /** Publishing carries the version on screen, so that the draw reviewed is the draw published. */
 export function DraftReview({ competition: { id, entrants, ties, version }, draw }: Props) {
+  const isCramped = useIsCramped();
   const write = useCompetitionWrite(id);
   const redraw = useAction(() => write('post', '/draw', { mode: draw.mode, version }));
   const publish = useAction(async () => {
@@ -24,9 +26,11 @@ export function DraftReview({ competition: { id, entrants, ties, version }, draw
 
   return (
     <>
-      <Text variant="smallStrong" centred>
-        {sayDrawShape(entrants.length, draw.mode)}
-      </Text>
+      {!isCramped && (
+        <Text variant="smallStrong" centred>
+          {sayDrawShape(entrants.length, draw.mode)}
+        </Text>
+      )}
       <Row gap="sm" wrap>
         {draw.order === 'random' ? (
           <Button

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { SIDES, type SheetReader, type Tie, sideName } from '@bowls/domain/knockout';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-import { Choice } from '../forms/Choice';
+
 import { ChoiceField, TextField } from '../forms/fields';
 import { ScoreField } from '../forms/ScoreField';
 import { useIsWide } from '../theme';
@@ -22,10 +22,9 @@ interface Props {
   onDone: () => void;
 }
 
-export function ResultFields({ form: { control, resetField, getValues }, sheet, tie, onDone }: Props) {
+export function ResultFields({ form: { control, getValues }, sheet, tie, onDone }: Props) {
   const second = useRef<{ focus: () => void }>(null);
-  const { value: outcome, onChange: setOutcome } = useController({ control, name: 'outcome' }).field;
-  const scoreA = useWatch({ control, name: 'scoreA' });
+  const [outcome, scoreA] = useWatch({ control, name: ['outcome', 'scoreA'] });
   const hasTabKey = useIsWide();
   const sides = SIDES.map((side) => ({
     value: tie[`side${side}Id`] ?? '',
@@ -36,14 +35,6 @@ export function ResultFields({ form: { control, resetField, getValues }, sheet, 
   function moveOn(typed: string) {
     if (!hasTabKey && scoreA.length === 1 && typed.length === 2 && !getValues('scoreB'))
       second.current?.focus();
-  }
-
-  function choose(chosen: TieValues['outcome']) {
-    // A slip in a box that is about to be hidden must not block the save.
-    for (const name of ['scoreA', 'scoreB', 'note'] as const) {
-      if (control.getFieldState(name).invalid) resetField(name);
-    }
-    setOutcome(chosen);
   }
 
   return (
@@ -87,7 +78,7 @@ export function ResultFields({ form: { control, resetField, getValues }, sheet, 
           hint="Optional, such as “conceded” or “won on sets”."
         />
       )}
-      <Choice label="How it ended" options={OUTCOMES} value={outcome} onChange={choose} />
+      <ChoiceField control={control} name="outcome" label="How it ended" options={OUTCOMES} />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { arrangementForm, blankOr } from './arrangement';
 
 const score = z.string().transform(Number).pipe(field.wholeNumber(0, LIMITS.score));
 
-export const tieForm = arrangementForm.extend({
+const allBoxes = arrangementForm.extend({
   outcome: z.enum(['scored', 'awarded', 'scratched']),
   scoreA: blankOr(score),
   scoreB: blankOr(score),
@@ -13,7 +13,17 @@ export const tieForm = arrangementForm.extend({
   note: blankOr(field.shortText),
 });
 
-export type TieValues = z.input<typeof tieForm>;
+export type TieValues = z.input<typeof allBoxes>;
+
+/** Only the boxes on show count, so a slip in a hidden one never blocks a save. */
+export const tieForm = z.preprocess(
+  (typed: TieValues) => ({
+    ...typed,
+    ...(typed.outcome === 'scored' ? { note: '' } : { scoreA: '', scoreB: '' }),
+  }),
+  allBoxes,
+);
+
 export type CheckedTie = z.output<typeof tieForm>;
 
 export const valuesOf = (tie: Tie): TieValues => ({
@@ -29,7 +39,7 @@ export const valuesOf = (tie: Tie): TieValues => ({
 
 export const takesResult = (tie: Tie) => tie.sideAId !== null && tie.sideBId !== null && !tie.isAutomatic;
 
-/** Only the boxes on show count. Two blank scores mean that the tie is not played yet. */
+/** Two blank scores mean that the tie is not played yet. */
 export function editOf(
   tie: Tie,
   { outcome, scoreA, scoreB, winnerId, note, ...arrangement }: CheckedTie,

@@ -18,6 +18,7 @@ import {
   roundsOf,
 } from '@bowls/domain/knockout';
 import { useRefreshControl } from '../../shell/Screen';
+import { useIsCramped } from '../useIsCramped';
 import { RoundColumn } from './RoundColumn';
 import { RoundHeading } from './RoundHeading';
 import { RoundTabs } from './RoundTabs';
@@ -58,6 +59,7 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
   const { grid, layout, lead, show, onSwipe } = view;
   const { column } = grid;
   const refreshControl = useRefreshControl(onRefresh);
+  const isCramped = useIsCramped();
   const isStill = useReducedMotion();
   useImperativeHandle(ref, () => ({ show }));
 
@@ -70,6 +72,21 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
     if (now !== undefined && now !== before) scheduleOnRN(onSwipe, now);
   });
 
+  const headingStrip = (
+    <View style={styles.clip}>
+      <Animated.View style={[styles.headings, { width: view.sheetWidth }, headings]}>
+        {rounds.map(({ round, ties }, index) => (
+          <RoundHeading
+            key={round}
+            {...{ competition, round, ties }}
+            width={column}
+            isInView={index >= lead && index < lead + grid.across}
+          />
+        ))}
+      </Animated.View>
+    </View>
+  );
+
   return (
     <>
       <RoundTabs
@@ -78,18 +95,7 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
         chosen={view.round}
         onChoose={(round) => show(wayInto(round))}
       />
-      <View style={styles.clip}>
-        <Animated.View style={[styles.headings, { width: view.sheetWidth }, headings]}>
-          {rounds.map(({ round, ties }, index) => (
-            <RoundHeading
-              key={round}
-              {...{ competition, round, ties }}
-              width={column}
-              isInView={index >= lead && index < lead + grid.across}
-            />
-          ))}
-        </Animated.View>
-      </View>
+      {!isCramped && headingStrip}
       <ScrollView
         ref={downRef}
         role="region"
@@ -128,6 +134,7 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
             </View>
           ))}
         </Animated.ScrollView>
+        {isCramped && headingStrip}
         {below(lead === 0)}
       </ScrollView>
     </>

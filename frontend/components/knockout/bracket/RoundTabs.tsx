@@ -4,7 +4,7 @@ import { isDecided, roundName } from '@bowls/domain/knockout';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 import { Text } from '../../common/Text';
-import { TARGET, space, themed } from '../../theme';
+import { space, themed } from '../../theme';
 import type { Round } from './layout';
 
 interface Props {
@@ -21,8 +21,8 @@ export function RoundTabs({ rounds, chosen, action, onChoose }: Props) {
   const finalRound = rounds.at(-1)?.round ?? chosen;
 
   // Part of the tab before stays in view, to show that there is one.
-  const left = Math.max(0, (lefts[chosen] ?? 0) - TARGET);
-  useEffect(() => strip.current?.scrollTo({ x: left }), [left]);
+  const left = Math.max(0, (lefts[chosen] ?? 0) - space.xxl);
+  useEffect(() => strip.current?.scrollTo({ x: left, animated: false }), [left]);
 
   return (
     <View style={styles.strip}>

@@ -64,7 +64,7 @@ export const TieCard = memo(function TieCard(props: Props) {
           <Text
             variant={isArranged ? 'smallStrong' : 'small'}
             color={isArranged ? 'text' : 'quiet'}
-            numberOfLines={1}
+            numberOfLines={grid.dateLines}
           >
             {second}
           </Text>

@@ -23,8 +23,19 @@ export function gridFor(width: number, rounds: number, textScale: number, longes
   const lettersALine = (column - GUTTER - BESIDE_NAME) / (8.2 * textScale);
   const nameLines = Math.min(3, Math.ceil(longestName / lettersALine));
   const side = Math.max(12 + 24 * textScale, 6 + nameLines * 20 * textScale);
-  const card = 2 * side + Math.max(TARGET, 6 + 40 * textScale) + 2;
-  return { across, column, lettersALine, nameLines, side, card, pitch: card + GAP, bye: (card - GAP) / 2 };
+  const dateLines = column - GUTTER - TARGET < 140 * textScale ? 2 : 1;
+  const card = 2 * side + Math.max(TARGET, 6 + (1 + dateLines) * 20 * textScale) + 2;
+  return {
+    across,
+    column,
+    lettersALine,
+    nameLines,
+    dateLines,
+    side,
+    card,
+    pitch: card + GAP,
+    bye: (card - GAP) / 2,
+  };
 }
 
 export type Grid = ReturnType<typeof gridFor>;

@@ -75,7 +75,7 @@ export function EntrantsFields({ form: { control, setValue, clearErrors }, clubI
           // The first fault may be showing already, as the box's own error.
           message={
             message === errors.entrants?.message
-              ? list.find((name) => name.line === line)?.label.slice(0, LIMITS.name)
+              ? `Line ${line}: ${list.find((name) => name.line === line)?.label.slice(0, LIMITS.name)}`
               : message
           }
           action={<Button kind="plain" label={`Remove line ${line}`} onPress={() => removeLine(line)} />}
