@@ -98,6 +98,7 @@ function CompetitionScreen({
           entrantId={(followed ?? own)?.id}
           marked={marked}
           onOpen={openTie}
+          onRefresh={query.refetch}
           action={
             isCramped ? (
               <IconButton color="green" icon={action.icon} label={action.spoken} onPress={action.onPress} />

@@ -13,6 +13,7 @@ import { Column, Row } from '../common/layout';
 import { MenuSheet } from '../common/Menu';
 import { Text } from '../common/Text';
 import { addOwnName, forgetOwnNames, useOwnNames } from './ownNames';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   competition: Competition;
@@ -28,6 +29,7 @@ function claim(name: string) {
 /** Whose path is picked out on the draw, with "This is me". */
 export function FollowedEntrant({ competition, entrant, onClose }: Props) {
   const [choosing, setChoosing] = useState(false);
+  const isCramped = useIsCramped();
   const players = playersOf(entrant.label, competition.format);
   const isMe = goesBy(useOwnNames(), entrant.label, competition.format);
 
@@ -39,15 +41,22 @@ export function FollowedEntrant({ competition, entrant, onClose }: Props) {
 
   return (
     <Row gap="xs" wrap>
-      <Column gap="none" style={{ flexGrow: 1, flexBasis: 140 }}>
-        <Text variant="label" numberOfLines={2}>
-          {entrant.label}
-        </Text>
-        <Text variant="small" color="quiet" numberOfLines={2}>
-          {sayStanding(competition, readSheet(competition), entrant)}
-        </Text>
-      </Column>
-      <Button kind={isMe ? 'plain' : 'tinted'} label={isMe ? 'Not me' : 'This is me'} onPress={toggle} />
+      {!isCramped && (
+        <Column gap="none" style={{ flexGrow: 1, flexBasis: 140 }}>
+          <Text variant="label" numberOfLines={2}>
+            {entrant.label}
+          </Text>
+          <Text variant="small" color="quiet" numberOfLines={2}>
+            {sayStanding(competition, readSheet(competition), entrant)}
+          </Text>
+        </Column>
+      )}
+      <Button
+        grow={isCramped}
+        kind={isMe ? 'plain' : 'tinted'}
+        label={isMe ? 'Not me' : 'This is me'}
+        onPress={toggle}
+      />
       <IconButton icon="close" label={`Stop following ${entrant.label}`} onPress={onClose} />
       {choosing && (
         <MenuSheet

@@ -37,12 +37,14 @@ function footOf({ tie, isOverdue, hasWithdrawal }: Props) {
 export const TieCard = memo(function TieCard(props: Props) {
   const { tie, grid, nameA, nameB, spoken, game, isOverdue, isRinged, litId, onOpen } = props;
   const styles = useStyles();
+  const isLong = Math.max(nameA.length, nameB.length) > grid.lettersALine * 0.9;
+  const line = { tie, grid, litId, isLong };
   const look = [styles.card, litId !== undefined && styles.lit, isRinged && styles.ringed];
 
   if (tie.isBye) {
     return (
       <View style={[look, styles.bye]}>
-        <SideLine {...{ tie, grid, litId }} side="A" name={nameA} />
+        <SideLine {...line} side="A" name={nameA} />
       </View>
     );
   }
@@ -51,8 +53,8 @@ export const TieCard = memo(function TieCard(props: Props) {
   return (
     <>
       <Tappable aria-label={`${first}: ${spoken}. ${second}`} onPress={() => onOpen(tie)} style={look}>
-        <SideLine {...{ tie, grid, litId }} side="A" name={nameA} />
-        <SideLine {...{ tie, grid, litId }} side="B" name={nameB} />
+        <SideLine {...line} side="A" name={nameA} />
+        <SideLine {...line} side="B" name={nameB} />
         <View style={[styles.foot, isOverdue && styles.overdue, game && styles.besideButton]}>
           <Text
             variant={isOverdue ? 'smallStrong' : 'small'}
@@ -85,14 +87,15 @@ function SideLine({
   name,
   grid,
   litId,
-}: Pick<Props, 'tie' | 'grid' | 'litId'> & { side: Side; name: string }) {
+  isLong,
+}: Pick<Props, 'tie' | 'grid' | 'litId'> & { side: Side; name: string; isLong: boolean }) {
   const styles = useStyles();
   const id = tie[`side${side}Id`];
   const score = tie[`score${side}`];
   const hasWon = tie.outcome !== null && id !== null && id === tie.winnerId;
   const isOut = tie.outcome !== null && !hasWon;
   const isLit = id === litId;
-  const isLong = name.length > grid.lettersALine * 0.9;
+
   const faces = isLong ? (['small', 'smallStrong'] as const) : (['body', 'strong'] as const);
   const color = id === null || isOut ? 'quiet' : 'text';
   return (

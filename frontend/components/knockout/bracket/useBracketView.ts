@@ -40,7 +40,12 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
   const column = layout.middles[anchor.round - firstRound] ?? [];
   const middle = column.slice(anchor.slot).find((y) => y !== undefined) ?? layout.height;
   const isNearTop = middle + grid.pitch < height;
-  const wanted = anchor.y === undefined ? (isNearTop ? 0 : middle - height / 3) : middle - anchor.y;
+  const wanted =
+    anchor.y === undefined
+      ? isNearTop
+        ? 0
+        : middle - Math.max(height / 3, grid.pitch / 2)
+      : middle - anchor.y;
   const top = Math.max(0, Math.min(wanted, layout.height - height));
   const left = lead * grid.column;
 
