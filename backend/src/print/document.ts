@@ -26,6 +26,19 @@ interface LineStyle {
   align?: 'left' | 'center' | 'right';
 }
 
+/** Found by halving, since measuring text is most of the cost of a page. */
+function cutShort(pdf: Pdf, text: string, width: number) {
+  const letters = [...text];
+  const cut = (length: number) => `${letters.slice(0, length).join('').trimEnd()}…`;
+  let [fits, tooLong] = [0, letters.length];
+  while (tooLong - fits > 1) {
+    const length = Math.floor((fits + tooLong) / 2);
+    if (pdf.widthOfString(cut(length)) > width) tooLong = length;
+    else fits = length;
+  }
+  return cut(fits);
+}
+
 /** One line of text that keeps to its width and never starts a new page. `y` is its baseline. */
 export function printLine(
   pdf: Pdf,
@@ -38,9 +51,7 @@ export function printLine(
   const { font = 'body', size = 10, minSize = size, color = 'text', align = 'left' } = style;
   const natural = pdf.font(font).fontSize(size).widthOfString(text);
   pdf.fontSize(Math.max(minSize, Math.min(size, (size * (width - 0.1)) / natural)));
-  const letters = [...text];
-  let shown = text;
-  while (letters.pop() && pdf.widthOfString(shown) > width) shown = `${letters.join('').trimEnd()}…`;
+  const shown = pdf.widthOfString(text) > width ? cutShort(pdf, text, width) : text;
   const indent = (width - pdf.widthOfString(shown)) * { left: 0, center: 0.5, right: 1 }[align];
   pdf.fillColor(INK[color]).text(shown, x + indent, y, { lineBreak: false, baseline: 'alphabetic' });
 }
@@ -58,7 +69,7 @@ interface Heading {
  */
 export async function pdfOf(
   { club, title, foot }: Heading,
-  draw: (pdf: Pdf, addPage: (subtitle: string) => number) => void,
+  draw: (pdf: Pdf, addPage: (subtitle: string) => number) => void | Promise<void>,
 ) {
   const { default: PdfDocument } = await import('pdfkit');
   const pdf = new PdfDocument({
@@ -71,7 +82,7 @@ export async function pdfOf(
   for (const [name, file] of Object.entries(FONTS)) pdf.registerFont(name, resolve(file));
   const { left, top, width, bottom } = PAGE;
 
-  draw(pdf, (subtitle) => {
+  await draw(pdf, (subtitle) => {
     pdf.addPage({ size: 'A4', margin: MARGIN });
     printLine(pdf, club, left, top + 10, width, { font: 'strong', size: 12, minSize: 8, color: 'green' });
     printLine(pdf, title, left, top + 35, width, { font: 'heading', size: 22, minSize: 8 });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { LIMITS, sayFullDate, sayInstant } from '@bowls/domain/common';
 import {
   type Fixture,
@@ -17,6 +18,7 @@ import { INK, PAGE, type Pdf, pdfOf, printLine } from './document';
 
 const ROW = 20;
 const FIGURE_WIDTH = 38;
+const FULL_ROUND = LIMITS.teams / 2;
 const { left, width } = PAGE;
 
 /** Gives the top of the next `height` points of paper, first starting a page if `needed` would not fit. */
@@ -77,7 +79,7 @@ function printFixture(pdf: Pdf, top: number, fixture: Fixture, league: LeagueWit
 /** The table, its footnotes, and then the fixtures by date. */
 export function leaguePdf(league: LeagueWithTable, club: string) {
   const foot = `Last changed ${sayInstant(league.updatedAt, league.timeZone)}`;
-  return pdfOf({ club, title: league.name, foot }, (pdf, addPage) => {
+  return pdfOf({ club, title: league.name, foot }, async (pdf, addPage) => {
     const tablePage = () => addPage('League table');
     const headings = ['', 'Team', ...TABLE_COLUMNS.map(({ short }) => short), 'Pts'];
     const printHeadings = (next: Advance) => printTableRow(pdf, next(ROW), headings, true);
@@ -100,10 +102,14 @@ export function leaguePdf(league: LeagueWithTable, club: string) {
     const inFixtures = flow(() => addPage('Fixtures and results'), inNotes(0) + 8);
     for (const { date, fixtures } of matchDays(league.fixtures)) {
       // A night stays on one page, up to a full round of the largest league.
-      const top = inFixtures(26, 26 + 15 * Math.min(fixtures.length, LIMITS.teams / 2));
+      const top = inFixtures(26, 26 + 15 * Math.min(fixtures.length, FULL_ROUND));
       printLine(pdf, sayFullDate(date), left, top + 19, width, { font: 'heading', size: 11, color: 'green' });
       pdf.rect(left, top + 23, width, 0.25).fill(INK.rule);
-      for (const fixture of fixtures) printFixture(pdf, inFixtures(15), fixture, league);
+      for (const [index, fixture] of fixtures.entries()) {
+        // A large season runs to a hundred pages, which other requests must not wait for.
+        if (index % FULL_ROUND === 0) await setImmediate();
+        printFixture(pdf, inFixtures(15), fixture, league);
+      }
     }
   });
 }

@@ -4,7 +4,7 @@ import { importPreview, savedFixtures, season } from '@bowls/domain/league';
 import { sendDownload } from '../http/sendDownload';
 import { leagueCsv } from '../print/leagueCsv';
 import { leaguePdf } from '../print/leaguePdf';
-import { getClub } from '../services/clubs/clubs';
+import { printItem } from '../services/items/printItem';
 import { loadItem } from '../services/items/readItem';
 import { previewImport, saveImport } from '../services/league/imports';
 import { leagueView } from '../services/league/leagues';
@@ -53,9 +53,14 @@ export const leagueFileRoutes: Routes = async (api, { context }) => {
     '/leagues/:id/pdf',
     { schema: { summary: 'The table and fixtures, to print', params } },
     async (request, reply) => {
-      const league = await loadItem(context, request.caller, leagueView, request.params.id);
-      const club = await getClub(context, league.clubId);
-      return sendDownload(reply, league.name, 'pdf', await leaguePdf(league, club.name));
+      const { name, body } = await printItem(
+        context,
+        request.caller,
+        leagueView,
+        request.params.id,
+        leaguePdf,
+      );
+      return sendDownload(reply, name, 'pdf', body);
     },
   );
 
