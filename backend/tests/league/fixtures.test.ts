@@ -119,6 +119,34 @@ describe("a night's results", () => {
     ]);
   });
 
+  test('name the games that were called off, too', async () => {
+    const { admin, path, fixtureIds, newNotices } = await clubWithLeague(url, {}, NIGHT);
+    const [played, off] = fixtureIds;
+    await admin.post(`${path}/fixtures`, {
+      fixtures: [{ id: off, status: 'postponed' }, ...scored([played]).fixtures],
+    });
+    expect((await newNotices())[0].body).toBe(
+      '1 result, 1 fixture changed: Oak beat Elm 20–10; Ash v Yew on Mon 3 May is postponed',
+    );
+  });
+
+  test.each([2, 40])(
+    'leave what they overwrote in the history, when %i are changed at once',
+    async (count) => {
+      const played = { ...NIGHT[0], homeShots: 9, awayShots: 8 };
+      const games = [NIGHT[1], ...Array(count - 1).fill(played)];
+      const { admin, path, fixtureIds, history } = await clubWithLeague(url, {}, games);
+      const [moved, ...corrected] = fixtureIds;
+      await admin.post(`${path}/fixtures`, {
+        fixtures: [{ id: moved, date: '2027-05-08' }, ...scored(corrected).fixtures],
+      });
+      expect((await history()).flatMap(({ was }) => was ?? [])).toEqual([
+        'Ash v Yew, Mon 3 May',
+        ...Array(count - 1).fill('Oak beat Elm 9–8; Mon 3 May'),
+      ]);
+    },
+  );
+
   test('are all refused if one has been changed by someone else', async () => {
     const { admin, path, fixtureIds, fixturePaths, standings } = await clubWithLeague(url, {}, NIGHT);
     await admin.put(fixturePaths[1], { status: 'postponed' });

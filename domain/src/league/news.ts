@@ -7,7 +7,7 @@ import { sayFixture, sayPairing, sayWhenAndWhere } from './words';
 
 type Scoring = Pick<League, 'scoring'>;
 
-const MOST_RESULTS_NAMED = 12;
+const MOST_NAMED = 12;
 
 // A full night of the largest league.
 const MOST_LINES = LIMITS.teams / 2;
@@ -35,12 +35,16 @@ function changeLine({ before, after }: FixtureChange, league: Scoring) {
   return { summary: fact, was: before.status === 'scheduled' ? undefined : was };
 }
 
+/** Whether a change loses anything: adding a fixture, or a first result, does not. */
+const overwrites = ({ before, after }: FixtureChange) =>
+  before && (before.status !== 'scheduled' || after.status === 'scheduled');
+
 export const removalLine = (fixture: Fixture, league: Scoring) => ({
   summary: `Fixture removed: ${sayPairing(fixture)}, ${sayDate(fixture.date)}`,
   was: hasResult(fixture) ? sayFixture(fixture, league) : undefined,
 });
 
-/** One save's history and its one notice. A large save is summed up, but a result that it replaces is always kept. */
+/** One save's history and its one notice. A large save is summed up, but whatever it overwrites is always kept. */
 export function fixtureNews(changes: FixtureChange[], removed: Fixture[], league: Scoring) {
   const linesFor = (some: FixtureChange[], gone: Fixture[]) => [
     ...some.map((change) => changeLine(change, league)),
@@ -55,35 +59,30 @@ export function fixtureNews(changes: FixtureChange[], removed: Fixture[], league
     };
   }
 
-  const results = changes.filter(
-    ({ before, after }) => hasResult(after) && !(before && isSameResult(before, after)),
-  );
-  const added = changes.filter(({ before, after }) => !before && !hasResult(after));
-  const altered = changes.length - results.length - added.length;
+  const isNewResult = ({ before, after }: FixtureChange) =>
+    hasResult(after) && !(before && isSameResult(before, after));
+  const results = changes.filter(isNewResult);
+  const altered = changes.filter((change) => change.before && !isNewResult(change));
+  const added = changes.length - results.length - altered.length;
   const summary = [
     results.length > 0 && counted(results.length, 'result'),
-    added.length > 0 && counted(added.length, 'new fixture'),
-    altered > 0 && `${counted(altered, 'fixture')} changed`,
+    added > 0 && counted(added, 'new fixture'),
+    altered.length > 0 && `${counted(altered.length, 'fixture')} changed`,
     removed.length > 0 && `${counted(removed.length, 'fixture')} removed`,
   ]
     .filter(Boolean)
     .join(', ');
 
-  const named = results.slice(0, MOST_RESULTS_NAMED).map((change) => changeLine(change, league).summary);
-  if (results.length > named.length) named.push(`and ${results.length - named.length} more`);
+  const facts = [...results, ...altered];
+  const named = facts.slice(0, MOST_NAMED).map((change) => changeLine(change, league).summary);
+  if (facts.length > named.length) named.push(`and ${facts.length - named.length} more`);
   const isOneNight = changes.every(({ after }) => after.date === first?.after.date);
   const query = `?view=fixtures${isOneNight ? `&date=${first?.after.date}` : ''}`;
   return {
     history:
       changes.length + removed.length <= MOST_LINES
         ? linesFor(changes, removed)
-        : [
-            { summary },
-            ...linesFor(
-              changes.filter(({ before }) => before && hasResult(before)),
-              removed.filter(hasResult),
-            ),
-          ],
+        : [{ summary }, ...linesFor(changes.filter(overwrites), removed.filter(hasResult))],
     notice: {
       body: named.length > 0 ? `${summary}: ${named.join('; ')}` : summary,
       ...(first && { link: itemPath('league', first.after.leagueId) + query }),
