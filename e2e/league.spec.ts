@@ -63,7 +63,7 @@ test('a secretary creates a league on a phone, generates its fixtures and starts
   setting,
 }) => {
   const page = await open(setting.admin, '/leagues', { viewport: PHONE });
-  await button(page, 'Create league').click();
+  await button(page, 'Create a league').click();
   await page.reload();
   await box(page, 'League name').fill('Pairs 2027');
   await button(page, 'Save league').click();

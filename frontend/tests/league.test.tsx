@@ -59,7 +59,7 @@ test("a secretary enters a night's results, one of them conceded", async () => {
 test("a secretary creates a league and generates its fixtures with the phone's date picker", async () => {
   const { admin } = await newClub(url);
   await launch(admin, '/leagues');
-  await tap('Create league');
+  await tap('Create a league');
   await type('League name', 'Pairs');
   await type('Add teams', 'Ash\nElm\nOak');
   await tap('Save league');

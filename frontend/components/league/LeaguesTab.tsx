@@ -15,7 +15,7 @@ export function LeaguesTab() {
     <HomeTab<LeagueSummary>
       tab="leagues"
       whenEmpty="League tables and their fixtures will appear here."
-      create={{ label: 'Create league', href: '/leagues/new' }}
+      create={{ label: 'Create a league', href: '/leagues/new' }}
     >
       {(leagues) => leagues.map((league) => <LeagueCard key={league.id} {...league} />)}
     </HomeTab>

@@ -5,7 +5,7 @@ import { NewLeagueForm } from './NewLeagueForm';
 const BLANK = { name: '', roster: [], ...USUAL_SCHEME };
 
 export function NewLeaguePage() {
-  const screen = { title: 'Create league', parent: '/leagues' } as const;
+  const screen = { title: 'Create a league', parent: '/leagues' } as const;
   return (
     <ClubGate {...screen} adminOnly>
       {(club) => <NewLeagueForm {...screen} subtitle={club.name} clubId={club.id} start={BLANK} />}
