@@ -9,8 +9,9 @@ const HEADINGS = {
   time: '(start|match)?time|starts?',
   venue: 'venue|green|ground|location|where',
   status: 'status',
-  home: 'home(team|side|club)?|hosts?',
-  away: 'away(team|side|club)?|visitors?|visitingteam',
+  home: 'home(team|side|club)?|hosts?|teama',
+  away: 'away(team|side|club)?|visitors?|visitingteam|teamb',
+  team: 'team',
   pairing: 'fixture|match|teams|game',
   homeShots: `${ofSide('home|h', SHOTS)}|(shots)?for`,
   awayShots: `${ofSide('away|a', SHOTS)}|(shots)?(against|agst)`,
@@ -25,16 +26,17 @@ export type Column = keyof typeof HEADINGS;
 export interface Columns {
   at: Partial<Record<Column, number>>;
   headings: string[];
-  /** Columns whose headings mean nothing to us. */
-  spare: number[];
 }
 
 const PATTERNS = Object.entries(HEADINGS).map(
   ([column, pattern]) => [column as Column, new RegExp(`^(${pattern})$`)] as const,
 );
 
+const lettersOf = (heading = '') =>
+  heading.toLowerCase().replace(/\(.{0,30}\)(?<!\((home|away|h|a)\))|[^a-z]/g, '');
+
 function columnFor(heading: string) {
-  const letters = heading.toLowerCase().replace(/\(.{0,30}\)(?<!\((home|away|h|a)\))|[^a-z]/g, '');
+  const letters = lettersOf(heading);
   return letters ? PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] : undefined;
 }
 
@@ -43,29 +45,48 @@ export function findColumns(headings: string[]): Columns | undefined {
   const found = headings.map(columnFor);
   const at: Columns['at'] = {};
   found.forEach((column, index) => column && (at[column] ??= index));
-  const withSpares = () => {
-    const used = Object.values(at);
-    return {
-      at,
-      headings,
-      spare: headings.flatMap((heading, index) => (heading && !used.includes(index) ? index : [])),
-    };
-  };
-  const { home, away } = at;
-  if (home === undefined || away === undefined) {
-    return at.date !== undefined && at.pairing !== undefined ? withSpares() : undefined;
-  }
-  delete at.pairing;
 
-  // In "Home, Shots, Away, Shots" the two like headings come in the same order as the teams.
+  // In "Team 1, Shots, Team 2, Shots" each two like headings come in the same order as the teams.
   for (const [both, ofHome, ofAway] of [
+    ['team', 'home', 'away'],
     ['shots', 'homeShots', 'awayShots'],
     ['points', 'homePoints', 'awayPoints'],
   ] as const) {
     const [first, second] = [found.indexOf(both), found.lastIndexOf(both)];
-    const isPair = first !== second && headings[first] === headings[second];
-    if (isPair) [at[ofHome], at[ofAway]] = home < away ? [first, second] : [second, first];
-    if (at[ofHome] !== undefined && at[ofAway] !== undefined) at[both] = undefined;
+    if (first !== second && lettersOf(headings[first]) === lettersOf(headings[second])) {
+      const [home, away] = inTeamOrder(at, [first, second]);
+      at[ofHome] ??= home;
+      at[ofAway] ??= away;
+    }
+    if (at[ofHome] !== undefined && at[ofAway] !== undefined) delete at[both];
   }
-  return withSpares();
+
+  if (at.home !== undefined && at.away !== undefined) delete at.pairing;
+  else if (at.date === undefined || at.pairing === undefined) return undefined;
+  return { at, headings };
+}
+
+/** Two things as they stand from left to right, with the home side's put first. */
+export const inTeamOrder = <Thing>({ home = 0, away = 0 }: Columns['at'], pair: Thing[]) =>
+  home <= away ? pair : pair.toReversed();
+
+/** A merged heading is kept in the first of its columns, and leaves the others blank. */
+export const headingOver = (headings: string[], index: number) =>
+  headings.findLastIndex((heading, at) => at <= index && heading !== '');
+
+/** Headings may take two rows, as when "Shots" stands over "Home" and "Away". */
+export function findColumnsUnder(upper: string[], lower: string[], inUse: Columns | undefined) {
+  const alone = findColumns(lower);
+  const ofUpper = inUse?.headings === upper ? inUse : undefined;
+  if (!alone && !ofUpper) return undefined;
+
+  const stacked = findColumns(
+    Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) =>
+      lower[index]
+        ? `${upper[headingOver(upper, index)] ?? ''} ${lower[index]}`.trim()
+        : (upper[index] ?? ''),
+    ),
+  );
+  const size = (columns?: Columns) => Object.keys(columns?.at ?? {}).length;
+  return stacked && size(stacked) > Math.max(size(alone), size(ofUpper)) ? stacked : alone;
 }

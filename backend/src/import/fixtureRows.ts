@@ -1,18 +1,25 @@
 import { Refusal, brokenRule, field } from '@bowls/domain/common';
 import type { FixtureEdit, ImportPreview, Meeting, TeamFinder } from '@bowls/domain/league';
-import { type Column, type Columns, findColumns } from './columns';
-import { type Cells, isBlank, looksLikeScore, readResult } from './result';
+import { type Cells, VERSUS, cellsOf, isBlank, looksLikeScore } from './cells';
+import { type Columns, findColumnsUnder } from './columns';
+import { readResult } from './result';
 import type { Sheet } from './sheets';
-import { type TypedDate, dayFirstNote, parseDate, readTime, seasonYears, settleDate } from './when';
+import {
+  type Season,
+  type TypedDate,
+  dayFirstNote,
+  parseDate,
+  readTime,
+  seasonYears,
+  settleDate,
+} from './when';
 
 /** One line of a sheet: the fixture that it describes, or what is wrong with it. */
 export type Reading = { line: number; edit: Meeting & FixtureEdit; isDateAbove: boolean } | Problem;
 
 type Problem = ImportPreview['problems'][number];
 
-const VERSUS = /\s(?:v|vs|versus)\.?\s/i;
-const NO_OPPONENT = /^(bye|rest|free|free week|no game|blank)$/i;
-const DITTO = /^(["”]|ditto)$/i;
+const NO_OPPONENT = /^(bye|rest|free|free week|no game|blank|[-–—]+)$/i;
 const WEEK_NUMBER = /^(week|wk|round) ?\d+\W*/i;
 const MOST_NAMED = 12;
 
@@ -31,17 +38,6 @@ function remembering<Value>(work: (text: string) => Value) {
   return (text: string) => (known.has(text) ? known : known.set(text, work(text))).get(text) as Value;
 }
 
-function cellsOf({ at, headings }: Columns, cells: string[]): Cells {
-  const under = (column: Column) => cells[at[column] ?? -1] ?? '';
-  const [home = '', away = ''] = under('pairing')
-    .split(VERSUS)
-    .map((name) => name.trim());
-  // Many lists put the score between the teams, under no heading, where "v" stands until it is played.
-  const shots = cells.find((cell, index) => !headings[index] && looksLikeScore(cell)) ?? '';
-  const elsewhere: Partial<Record<Column, string>> = { home, away, shots };
-  return (column) => under(column) || (elsewhere[column] ?? '');
-}
-
 interface GameRow {
   line: number;
   cell: Cells;
@@ -53,7 +49,7 @@ interface GameRow {
 
 /** Tells the rows that are games from headings, dates over a block of games, rests and remarks. */
 function sortRows({ rows }: Sheet, teams: TeamFinder) {
-  const dateIn = remembering(parseDate);
+  const dateIn = remembering((text) => parseDate(text.replace(WEEK_NUMBER, '')));
   const games: GameRow[] = [];
   const remarks: number[] = [];
   const unread = new Set<string>();
@@ -61,38 +57,42 @@ function sortRows({ rows }: Sheet, teams: TeamFinder) {
   let date: TypedDate | undefined;
   let gameDatedOn: number | undefined;
 
-  for (const { line, cells } of rows) {
-    const isListed = columns && teams.find(cellsOf(columns, cells)('home'));
-    const headings = isListed ? undefined : findColumns(cells);
+  for (const [index, { line, cells }] of rows.entries()) {
+    const row = columns && cellsOf(columns, cells);
+    const above = rows[index - 1]?.cells ?? [];
+    const headings =
+      row && teams.find(row.cell('home')) ? undefined : findColumnsUnder(above, cells, columns);
+    // Where each night has its own headings, the first night's date stands above the first of them.
+    if (headings && !columns && headings.at.date === undefined) date = dateIn(above.find(Boolean) ?? '');
     columns = headings ?? columns;
-    if (!columns || headings) continue;
+    if (!row || headings) continue;
 
-    const cell = cellsOf(columns, cells);
+    const { cell } = row;
     const sides = [cell('home'), cell('away')];
     const [first = '', second] = cells.filter(Boolean);
-    const isRemark = second === undefined || (sides.every(isBlank) && !looksLikeScore(cell('shots')));
+    const isRemark = second === undefined || (isBlank(cell('away')) && !looksLikeScore(cell('shots')));
     // A game in the wrong columns must be reported, not passed over.
-    const isGame = !isRemark || cells.some(teams.find) || teams.mentionedIn(cells.join()) > 1;
+    const isGame =
+      !isRemark || cells.some(teams.find) || VERSUS.test(cell('home')) || teams.mentionedIn(cells.join()) > 1;
     const dateCell = isGame ? cell('date') : cell('date') || first;
-    if (dateCell && !DITTO.test(dateCell)) {
-      date = dateIn(dateCell.replace(WEEK_NUMBER, ''));
+    if (dateCell) {
+      date = dateIn(dateCell);
       gameDatedOn = isGame ? line : undefined;
     }
 
-    if (!isGame && !date) remarks.push(line);
+    if (!isGame && (!date || second !== undefined)) remarks.push(line);
     if (!isGame || sides.some((name) => NO_OPPONENT.test(name) && !teams.find(name))) continue;
     games.push({ line, cell, date, isDateAbove: (gameDatedOn ?? line) < line });
-    for (const index of columns.spare)
-      if (!isBlank(cells[index] ?? '')) unread.add(columns.headings[index] ?? '');
+    for (const heading of row.unread) unread.add(heading);
   }
   return columns && { games, remarks, unread: [...unread] };
 }
 
-const listed = (some: (string | number)[]) =>
+export const listed = (some: (string | number)[]) =>
   `${some.slice(0, MOST_NAMED).join(', ')}${some.length > MOST_NAMED ? ' and more' : ''}`;
 
 /** Reads every row from the first headings down. Undefined if the sheet has no headings. */
-export function readFixtureRows(sheet: Sheet, teams: TeamFinder, season: number | undefined) {
+export function readFixtureRows(sheet: Sheet, teams: TeamFinder, season: Season) {
   const timeIn = remembering(readTime);
   const sorted = sortRows(sheet, teams);
   if (!sorted) return undefined;

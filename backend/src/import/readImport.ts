@@ -14,15 +14,17 @@ import {
   sayFixture,
   teamFinder,
 } from '@bowls/domain/league';
+import { cautions } from './cautions';
 import { type Reading, orProblem, readFixtureRows } from './fixtureRows';
 import type { Sheet } from './sheets';
+import type { Season } from './when';
 
 export { readSheets } from './sheets';
 
 type Target = Pick<League, 'id' | 'roster' | 'scoring' | 'fixtures'>;
 
 /** A workbook may hold other divisions, or a table, beside this league's fixtures. */
-function sheetsForLeague(sheets: Sheet[], teams: TeamFinder, season: number | undefined) {
+function sheetsForLeague(sheets: Sheet[], teams: TeamFinder, season: Season) {
   const headed = sheets.flatMap((sheet) => {
     const read = readFixtureRows(sheet, teams, season);
     return read ? [{ ...sheet, ...read }] : [];
@@ -69,13 +71,14 @@ function lineMerger({ id: leagueId, scoring, fixtures }: Target, teams: TeamFind
 }
 
 /** What the sheets would do to a league, line by line, and the changes that would do it. */
-export function planImport(sheets: Sheet[], league: Target, season: number | undefined) {
+export function planImport(sheets: Sheet[], league: Target, year: number | undefined) {
   const teams = teamFinder(league.roster);
   const merge = lineMerger(league, teams);
   const preview: ImportPreview = { fixtures: [], problems: [], notes: [] };
   const changes: FixtureChange[] = [];
 
-  const chosen = sheetsForLeague(sheets, teams, season);
+  const dates = league.fixtures.map(({ date }) => date).sort();
+  const chosen = sheetsForLeague(sheets, teams, { year, dates });
   for (const { name, readings, notes } of chosen) {
     const where = chosen.length > 1 ? `Sheet “${name}”: ` : '';
     preview.notes.push(...notes.map((note) => where + note));
@@ -89,6 +92,7 @@ export function planImport(sheets: Sheet[], league: Target, season: number | und
       }
     }
   }
+  preview.notes.push(...cautions(preview.fixtures, league));
   if (sheets.length > 1 && chosen.length > 0)
     preview.notes.push(`Sheets read: ${chosen.map(({ name }) => name).join(', ')}.`);
   if (preview.fixtures.length + preview.problems.length === 0) {

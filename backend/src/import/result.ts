@@ -1,18 +1,12 @@
 import { brokenRule } from '@bowls/domain/common';
 import { type FixtureEdit, points, readFigure, shots } from '@bowls/domain/league';
+import { type Cells, isBlank } from './cells';
 import type { Column } from './columns';
-
-export type Cells = (column: Column) => string;
-
-/** Ways of writing that there is nothing to say yet. */
-export const isBlank = (cell: string) => /^([-–—?.\s]*|vs?\.?|tb[acd]|n\/a)$/i.test(cell);
 
 const TWO_FIGURES = /^([\d.,½ ]{1,8}?)\s*(?:[-‐‑–—−:]|to|v)\s*([\d.,½ ]{1,8})$/i;
 
-export const looksLikeScore = (cell: string) => /^\d{1,3} ?[-–—] ?\d{1,3}$/.test(cell);
-
 const STATUSES: [RegExp, FixtureEdit][] = [
-  [/^(postponed|p ?[-–] ?p|pp|ppd|p)$/i, { status: 'postponed' }],
+  [/^(postponed|rained off|p ?[-–] ?p|pp|ppd|p)$/i, { status: 'postponed' }],
   [/^(void(ed)?|cancelled|abandoned)$/i, { status: 'void' }],
   [/^(conceded by home|home conceded)$/i, { status: 'conceded', concededBy: 'home' }],
   [/^(conceded by away|away conceded)$/i, { status: 'conceded', concededBy: 'away' }],
@@ -63,5 +57,9 @@ export function readResult(cell: Cells): FixtureEdit {
     .map(cell)
     .map(statusIn)
     .find(Boolean);
-  return { ...readPair(cell, 'shots'), ...readPair(cell, 'points'), ...status };
+  const edit = { ...readPair(cell, 'shots'), ...status };
+  const awarded = readPair(cell, 'points');
+  // A spreadsheet that works out the points shows two noughts until the game is played.
+  const isUnplayed = Object.keys(edit).length === 0 && awarded.homePoints === 0 && awarded.awayPoints === 0;
+  return isUnplayed ? edit : { ...edit, ...awarded };
 }

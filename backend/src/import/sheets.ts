@@ -1,5 +1,5 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { LIMITS, brokenRule, counted } from '@bowls/domain/common';
 import { findColumns } from './columns';
@@ -13,14 +13,18 @@ export interface Sheet {
 
 // Room for a full league with a heading over every date.
 const MAX_ROWS = 2 * LIMITS.leagueFixtures;
-const SAMPLE_BYTES = 8192;
 const MAX_COLUMNS = 100;
 // Longer than any name, so that one which is too long is still refused, but short enough to quote.
 const LONGEST_CELL = 2 * LIMITS.name;
 const ROWS_ABOVE_HEADINGS = 50;
 
-// Preferred in this order, whatever their scores: the detector's first choice for English with one "é" in UTF-8 is Latin-1.
-const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8'];
+// Left to choose from every encoding, a detector takes a short list with one accent for Czech or DOS text.
+const DETECTION = { includeEncodings: ['utf-8', 'utf-16', 'windows-1252'], maxBytes: LIMITS.uploadBytes };
+
+const DITTO = /^(["”〃]|ditto)$/i;
+
+// Pasted cells are not quoted, so a ditto mark would open a quotation that swallows the lines below it.
+const PASTED_DITTO = /(?<=^|\t)"(?=\t)|(?<=\t)"$/gm;
 
 /** A spreadsheet shows "'=A" as "=A": the mark only stops it being taken for a formula. */
 const tidy = (cell: string) =>
@@ -33,7 +37,11 @@ function sheetOf(name: string, grid: string[][], linesIn: (cells: string[]) => n
   const rows: Sheet['rows'] = [];
   let line = 1;
   for (const raw of grid) {
-    const cells = raw.slice(0, MAX_COLUMNS).map(tidy);
+    const above = rows.at(-1)?.cells;
+    const cells = raw
+      .slice(0, MAX_COLUMNS)
+      .map(tidy)
+      .map((cell, index) => (DITTO.test(cell) ? (above?.[index] ?? '') : cell));
     if (cells.some(Boolean)) rows.push({ line, cells });
     line += linesIn(raw);
   }
@@ -45,16 +53,9 @@ function sheetOf(name: string, grid: string[][], linesIn: (cells: string[]) => n
 }
 
 function textSheet(bytes: Buffer) {
-  // Plain ASCII tells the detector nothing, and a whole season of it takes longer than all the rest.
-  const telling = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 127),
-  );
-  const possible: string[] = chardet
-    .analyse(bytes.subarray(telling, telling + SAMPLE_BYTES))
-    .map(({ name }) => name);
-  const encoding = ENCODINGS.find((name) => possible.includes(name)) ?? 'windows-1252';
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const text = legacyHookDecode(bytes, chardet.detect(bytes, DETECTION).encoding ?? undefined)
+    .replace(/\r\n?/g, '\n')
+    .replace(PASTED_DITTO, '”');
   const parse = (delimiter: string, preview = 0) => Papa.parse<string[]>(text, { delimiter, preview }).data;
   // Titles mislead Papa's own guess. The separator is whichever one reveals the headings.
   const delimiter = ['\t', ';', ',', '|'].find((mark) => parse(mark, ROWS_ABOVE_HEADINGS).some(findColumns));

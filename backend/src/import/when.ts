@@ -13,6 +13,7 @@ const ANY_LEAP_YEAR = new Date(2028, 6, 1);
 
 const WEEKDAY = /\b(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b\.?,?/i;
 const CLOCK = /(?:[\sT,]|\bat\s)\s*(\d\d?:\d\d.*|\d\d?(?:\.\d\d)?\s*[ap]\.?m\.?|\d\d?\.\d\d(?:\s*h\w*)?)$/i;
+const SESSION = /^(\d[\d.:]*(?: ?[ap]m)?) ?(?:[-–]|to) ?(\d[\d.:]*) ?([ap]m)?$/;
 
 const twoDigits = (figure: number | null) => `${figure}`.padStart(2, '0');
 
@@ -22,12 +23,17 @@ function parseWhole(text: string) {
   return result?.text.length === text.length && !result.end ? result.start : undefined;
 }
 
-/** "2.30pm", "18.30 hours" or "12 noon" as "HH:mm". */
+/** "9-11pm" starts in the evening and "11-1pm" in the morning. Chrono makes both start at night. */
+const sessionStart = (_: string, start: string, end: string, half = '') =>
+  /\d$/.test(start) && parseInt(start) % 12 < parseInt(end) % 12 ? start + half : start;
+
+/** "2.30pm", "18.30 hours" or "12 noon" as "HH:mm". A session such as "6.15-8.15pm" gives its start. */
 export function readTime(typed: string) {
   const clock = typed
     .slice(0, LONGEST)
     .toLowerCase()
     .replace(/([ap])\.?m\.?$/, '$1m')
+    .replace(SESSION, sessionStart)
     .replace(/\s*(hours|hrs?|h|start|(\.000)?z)\.?$/, '')
     .replace(/^(12([.:]00)?)?\s*(noon|midday)$/, '12pm')
     .replace(/^(\d\d)h?(\d\d)$/, '$1:$2')
@@ -62,7 +68,7 @@ export function parseDate(typed: string): TypedDate | undefined {
     .slice(0, clock?.index)
     .replace(/(?<=\d)\.(?=\d)/g, '/')
     .replace(/(,| at)$/, '');
-  const read = /^[^\d]*\d/.test(text) ? parseWhole(text) : undefined;
+  const read = /\d/.test(text) ? parseWhole(text) : undefined;
   if (!read?.isCertain('day') || !read.isCertain('month') || /\b(days?|weeks?|ago)\b/i.test(text))
     return undefined;
 
@@ -88,15 +94,28 @@ export function dayFirstNote(dates: TypedDate[]) {
   return `Dates are read day first, so ${day}/${month} is ${format(new Date(2000, month - 1, day), 'd MMMM')}.`;
 }
 
-/** Gives a year to dates that have none. A list that runs from autumn into January is a winter season. */
-export function seasonYears(dates: TypedDate[], season: number | undefined) {
-  const months = dates.filter(({ year }) => year === null).map(({ month }) => month);
-  const has = (...wanted: number[]) => months.some((month) => wanted.includes(month));
-  const isWinter = (months[0] ?? 0) >= 8 && has(1, 2) && !has(6, 7);
-  const span = isWinter && season ? `${season} to December, and ${season + 1} from January` : season;
+export interface Season {
+  /** The year that it starts in. */
+  year?: number;
+  /** The dates of the fixtures that the league has already, in order. */
+  dates: string[];
+}
+
+const runsOverWinter = (months: number[]) =>
+  (months[0] ?? 0) >= 8 &&
+  months.some((month) => month <= 4) &&
+  !months.some((month) => [6, 7].includes(month));
+
+/** Gives a year to dates that have none. In a winter season, January belongs to the year after the start. */
+export function seasonYears(typed: TypedDate[], { year: start, dates }: Season) {
+  const months = typed.filter(({ year }) => year === null).map(({ month }) => month);
+  // A list of January's results alone does not show that the season began in the autumn.
+  const known = dates[0]?.startsWith(`${start}`) ? dates.map((date) => Number(date.slice(5, 7))) : [];
+  const isWinter = runsOverWinter(months) || runsOverWinter([...known, ...months]);
+  const span = isWinter && start ? `${start} to December, and ${start + 1} from January` : start;
   return {
-    yearOf: ({ year, month }: TypedDate) => year ?? (season && season + Number(isWinter && month < 7)),
-    note: has(...months) && season ? `Dates with no year are read as ${span}.` : undefined,
+    yearOf: ({ year, month }: TypedDate) => year ?? (start && start + Number(isWinter && month < 7)),
+    note: months.length > 0 && start ? `Dates with no year are read as ${span}.` : undefined,
   };
 }
 

@@ -86,3 +86,35 @@ test('any member can print the league, on as many pages as it needs', async () =
     'Monday Triples.pdf',
   );
 });
+
+test('a league is printed once for each revision, and not at all once it is deleted', async () => {
+  const { admin, bowler, path, fixturePaths } = await clubWithLeague(url, {}, [{ home: 'Oak', away: 'Elm' }]);
+  // Each printing carries an id of its own.
+  const printing = async (member) => String(await member.get(`${path}/pdf`)).match(/\/ID \[.*\]/)[0];
+  const first = await printing(bowler);
+  expect(await printing(admin)).toBe(first);
+  await admin.put(fixturePaths[0], { homeShots: 20, awayShots: 11 });
+  expect(await printing(bowler)).not.toBe(first);
+  await admin.delete(path);
+  expect((await bowler.send('GET', `${path}/pdf`)).status).toBe(404);
+});
+
+test("January's results alone find their fixtures in a season that began in the autumn", async () => {
+  const { preview } = await clubWithLeague(url, {}, [
+    { home: 'Oak', away: 'Elm', date: '2027-10-05' },
+    { home: 'Elm', away: 'Oak', date: '2028-01-11' },
+  ]);
+  expect((await preview('Date,Home,Away,Score\n11 Jan,Elm,Oak,20-11')).body.fixtures).toMatchObject([
+    { date: '2028-01-11', effect: 'changed' },
+  ]);
+});
+
+test('the preview warns of a game that may have moved, a score of 0-0 and points that will not count', async () => {
+  const { preview } = await clubWithLeague(url, {}, [{ home: 'Oak', away: 'Elm' }]);
+  const list = 'Date,Home,Away,Score,Points\n2027-05-06,Oak,Elm,20-11,4-2\n2027-05-10,Ash,Yew,0-0,';
+  expect((await preview(list)).body.notes).toEqual([
+    expect.stringMatching(/^Line 2: .*unplayed fixture on another date/),
+    expect.stringMatching(/^Line 3: 0–0 counts as a draw/),
+    expect.stringMatching(/^Line 2: the points will not count/),
+  ]);
+});

@@ -1,5 +1,5 @@
+import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { serverForFile } from '../support/server';
@@ -44,15 +44,25 @@ const workbook = (...sheets) =>
 test.each(
   Object.entries({
     'a clean file': CLEAN,
-    'UTF-16 with tabs': iconv.encode(CLEAN.replaceAll(',', '\t'), 'utf-16'),
-    'Windows-1252 with semicolons and a title with commas': iconv.encode(
+    'UTF-16 with tabs': Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
+    'big-endian UTF-16': Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16(),
+    'UTF-8 whose title starts like a bitmap': `BMX Works League\n${CLEAN}`,
+    'Windows-1252 whose first accent is far down': windows1252fromString(
+      `${'Rules '.repeat(50_000)}\n${CLEAN}`,
+    ),
+    'Windows-1252 with semicolons and a title with commas': windows1252fromString(
       `Triples, Division 1, 2027\r\n;;;;\r\n${CLEAN.replaceAll(',', ';').replace("'", '’').replaceAll('\n', '\r\n')}`,
-      'windows-1252',
     ),
     'UTF-8 that is mostly English prose': `The results of the season and the fixtures of the eastern section\n${CLEAN}`,
     'columns in another order, with one score': `Score,Visitors,Date,HOME TEAM\n40-32,king's arms,4/5,ASH\n7 – 7,Hare & Hounds,18.5.27,Café Park\n,Café Park,Tue 18th May,Ash`,
     'like headings after each team': `Date,Home,Shots,Away,Shots\n4-May,Ash,40,King's Arms,32\n18-May,Café Park,7,Hare & Hounds,7\n18-May,Ash,-,Café Park,-`,
     'the score between the teams, and dates over blocks': `Home\t\tAway\nTuesday 4 May\nAsh\t40-32\tKing's Arms\nCafé Park\tv\tBye\n\nWeek 2: 18 May 2027\nCafé Park\t7-7\tHare & Hounds\nAsh\tv\tCafé Park\nPlease be prompt`,
+    'shots under no headings, either side of a "v"': `Date,Home,,,,Away\n4 May,Ash,40,v,32,King's Arms\n18 May,Café Park,7,v,7,Hare & Hounds\n18 May,Ash,,v,,Café Park`,
+    'shots under one merged heading, away side first': `Date,Away,Home,Score,\n4 May,King's Arms,Ash,32,40\n18 May,Hare & Hounds,Café Park,7,7\n18 May,Café Park,Ash,,`,
+    'headings grouped by side': `Date,Home,,Away,\n,Team,Shots,Team,Shots\n4 May,Ash,40,King's Arms,32\n18 May,Café Park,7,Hare & Hounds,7\n18 May,Ash,,Café Park,`,
+    'headings grouped by figure, with points that a formula fills in': `,,,Shots,,Points,\nDate,Home,Away,H,A,H,A\n4 May,Ash,King's Arms,40,32,2,0\n18 May,Café Park,Hare & Hounds,7,7,1,1\n18 May,Ash,Café Park,,,0,0`,
+    "a club's own league, with each night's date over its headings": `Tuesday 4 May\nTeam 1,Score 1,Team 2,Score 2\nAsh,40,King's Arms,32\n\nTuesday 18 May\nTeam 1,Score 1,Team 2,Score 2\nCafé Park,7,Hare & Hounds,7\nAsh,,Café Park,`,
+    'a pasted list with ditto marks, a rest and a cup night': `Date\tHome\tAway\tScore\n4 May\tAsh\tKing's Arms\t40-32\n"\tCafé Park\t-\n11 May\tCup, first round\n18 May\tCafé Park\tHare & Hounds\t7-7\n"\tAsh\tCafé Park`,
     'both teams in one column, with headings repeated': `Date,Fixture,Result\n4 May,Ash v King's Arms,40-32\nDate,Fixture,Result\n18 May,Café Park vs Hare & Hounds,7-7\n18 May,Ash v Café Park,`,
   }),
 )('%s is read as the same fixtures', async (_, file) => {
@@ -84,6 +94,12 @@ test.each(
     noon: '12:00',
     '12.30': '12:30',
     '19:15:00': '19:15',
+    '6.15-8.15pm': '18:15',
+    '10.00 - 12.00': '10:00',
+    '9-11pm': '21:00',
+    '8-10am': '08:00',
+    '11-1pm': '11:00',
+    '7pm to 9pm': '19:00',
     TBA: null,
   }),
 )('the time "%s" is %s', async (typed, time) => {
@@ -117,6 +133,19 @@ test('a winter season runs into the next year, and the preview says what it assu
   ]);
 });
 
+test('a winter season that breaks for January and February still runs into the next year', async () => {
+  expect(await lines('Date,Home,Away\n7 Dec,Ash,Café Park\n7 March,Café Park,Ash')).toEqual([
+    '2027-12-07|Ash|Café Park||',
+    '2028-03-07|Café Park|Ash||',
+  ]);
+});
+
+test('figures under no heading that cannot be a score are not dropped in silence', async () => {
+  expect((await read('Date,Home,Away\n2027-05-04,Ash,Café Park,8,61,2')).notes).toEqual([
+    'Columns that were not read: column 4, column 5, column 6.',
+  ]);
+});
+
 test.each([
   ['Mon 4 May,Ash,Café Park,,', /says Mon, but the date is Tue 4 May 2027/],
   ['4 May,Ashe,Café Park,,', /“Ashe” is not a team/],
@@ -132,6 +161,7 @@ test.each([
   ['4 May,Ash,Café Park,21-May,', /turned it into a date/],
   ['4 May,Ash,Café Park,21.5-3,', /whole number/],
   ['4 May,Ash,Café Park,,25.00', /not a time/],
+  ['4 May,Ashe v Cafe Park,,,', /not a team/],
   ['4 May;Ash;Café Park', /no home team/],
   ["11 May,Ash,King's Arms,,", /repeats line 4/],
 ])('the line "%s" is reported and not guessed at', async (line, message) => {
