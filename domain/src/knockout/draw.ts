@@ -22,17 +22,26 @@ export function sayDrawShape(entrants: number, mode: DrawMode) {
   return `${entrants} entrants: ${opening}, ${byes ? counted(byes, 'bye') : 'no byes'}`;
 }
 
-/** Each name is drawn from those left in the hat, so every order is equally likely. */
+/** Fisher and Yates's shuffle, inside out: every order is equally likely. */
 export function shuffled<Item>(items: Item[], { randomInt }: Pick<Chance, 'randomInt'>) {
-  const hat = [...items];
-  return items.flatMap(() => hat.splice(randomInt(hat.length), 1));
+  const order: Item[] = [];
+  items.forEach((item, count) => {
+    const place = randomInt(count + 1);
+    order.push(order[place] ?? item);
+    order[place] = item;
+  });
+  return order;
 }
 
 /** Halving the list again and again spreads the byes: no two halves differ by more than one entrant. */
-function spread(entrants: Entrant[], slots: number): Entrant[][] {
-  if (slots === 1) return [entrants];
-  const half = Math.ceil(entrants.length / 2);
-  return [...spread(entrants.slice(0, half), slots / 2), ...spread(entrants.slice(half), slots / 2)];
+function spread(entrants: Entrant[], slots: number, filled: Entrant[][] = []) {
+  if (slots === 1) filled.push(entrants);
+  else {
+    const half = Math.ceil(entrants.length / 2);
+    spread(entrants.slice(0, half), slots / 2, filled);
+    spread(entrants.slice(half), slots / 2, filled);
+  }
+  return filled;
 }
 
 /** Byes go to those named, and the rest pair off down the list. */

@@ -41,7 +41,8 @@ export function listEntrants(
   const known = readSheet(before);
   const unclaimed = before.entrants.filter(({ id }) => !claimed.has(id));
   const idsByName = new Map(unclaimed.map(({ id, label }) => [nameKey(label), id]));
-  const entrants = listed.map(({ label, id = idsByName.get(nameKey(label)) ?? chance.newId() }) => ({
+  const idFor = (label: string) => (idsByName.size > 0 && idsByName.get(nameKey(label))) || chance.newId();
+  const entrants = listed.map(({ label, id = idFor(label) }) => ({
     id,
     label,
     withdrawnIn: known.entrant(id)?.withdrawnIn ?? null,

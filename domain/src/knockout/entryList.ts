@@ -5,8 +5,10 @@ export interface LineRemark {
   message: string;
 }
 
+const misfitOf = (label: string) => field.shortText.safeParse(label).error?.issues[0]?.message;
+
 /** What stops a list from being drawn, line by line. */
-export function entryFaults(list: ListedName[]): LineRemark[] {
+export function entryFaults(list: ListedName[], checkText = misfitOf): LineRemark[] {
   const extra = list[LIMITS.entrants];
   if (extra) {
     const message = `A draw takes at most ${LIMITS.entrants} entrants, and this list has ${list.length}.`;
@@ -16,7 +18,7 @@ export function entryFaults(list: ListedName[]): LineRemark[] {
   return list.flatMap(({ line, label }) => {
     const key = nameKey(label);
     const first = firsts.get(key);
-    const unfit = key ? field.shortText.safeParse(label).error?.issues[0]?.message : 'Enter a name';
+    const unfit = key ? checkText(label) : 'Enter a name';
     if (unfit) return { line, message: `Line ${line}: ${unfit}.` };
     if (key === 'bye')
       return { line, message: `Line ${line}: “Bye” is not a name. The draw works out the byes.` };
@@ -27,8 +29,10 @@ export function entryFaults(list: ListedName[]): LineRemark[] {
   });
 }
 
+/** For labels that their request's schema has already checked as text. */
 export function refuseFaultyEntries(entrants: { label: string }[], formField: string) {
-  const [fault] = entryFaults(entrants.map(({ label }, index) => ({ label, line: index + 1 })));
+  const list = entrants.map(({ label }, index) => ({ label, line: index + 1 }));
+  const [fault] = entryFaults(list, () => undefined);
   if (fault) throw brokenRule('invalid_entrants', fault.message, formField);
 }
 
