@@ -38,7 +38,7 @@ test('a league reloads with no network eight days later, with its time, and so d
 }) => {
   const page = await openLeague(open, await newClub(ownServer.url));
   await page.context().setOffline(true);
-  await ownServer.stop();
+  await ownServer.stop('SIGKILL');
   const line = await page.getByText(OFFLINE_LINE).textContent();
   await page.clock.setFixedTime(Date.now() + 8 * 86_400_000);
   await page.reload();
