@@ -1,4 +1,6 @@
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { withWholeScores } from '@/lib/wholeScores';
 import { type Palette, cappedType, type, useColors } from '../theme';
 
 interface Props extends TextProps {
@@ -11,7 +13,16 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', level, centred, grow, style, ...rest }: Props) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  level,
+  centred,
+  grow,
+  style,
+  children,
+  ...rest
+}: Props) {
   const colors = useColors();
   return (
     <NativeText
@@ -25,9 +36,14 @@ export function Text({ variant = 'body', color = 'text', level, centred, grow, s
         style,
       ]}
       {...rest}
-    />
+    >
+      {typeof children === 'object' ? Children.map(children, unbroken) : unbroken(children)}
+    </NativeText>
   );
 }
+
+const unbroken = (child: ReactNode) =>
+  typeof child === 'string' && child.includes('–') ? withWholeScores(child) : child;
 
 const faces = StyleSheet.create(type);
 const styles = StyleSheet.create({ centred: { textAlign: 'center' }, grow: { flex: 1, minWidth: 0 } });
