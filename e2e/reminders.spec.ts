@@ -1,3 +1,4 @@
+import { DESKTOP } from '../tools/browser';
 import { publishedFixtures } from '../tools/fixtureLists';
 import { button } from './support/find';
 import { expect, test } from './support/test';
@@ -36,4 +37,12 @@ test('reminders set in two tabs are both kept', async ({ open, setting }) => {
   await button(first, 'Remind me: Opponent 2').click();
   await second.goto(`${setting.bowler.url}/reminders`);
   await expect(second.getByRole('button', { name: 'Delete reminder' })).toHaveCount(2);
+});
+
+test('the sidebar marks the tab that Reminders and Archive belong to', async ({ open, setting }) => {
+  const page = await open(setting.bowler, '/reminders', { viewport: DESKTOP });
+  const marked = page.getByRole('navigation').locator('[aria-current=page]');
+  await expect(marked).toHaveAccessibleName('Fixtures');
+  await page.goto(`${setting.bowler.url}/archive`);
+  await expect(marked).toHaveAccessibleName('Scorecards');
 });

@@ -7,7 +7,7 @@ import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 import { radius, space, themed, useTextScale } from '../theme';
 import { Brand } from './Brand';
-import { TABS } from './tabs';
+import { TABS, isWithinTab } from './tabs';
 
 export function Sidebar() {
   const styles = useStyles();
@@ -21,14 +21,8 @@ export function Sidebar() {
           <Brand />
         </View>
         <Column gap="xs" style={styles.tabs}>
-          {Object.values(TABS).map(({ label, icon, href, list }) => (
-            <Entry
-              key={label}
-              label={label}
-              icon={icon}
-              href={href}
-              current={path === href || path.startsWith(`/${list}/`)}
-            />
+          {Object.values(TABS).map((tab) => (
+            <Entry key={tab.href} {...tab} current={isWithinTab(path, tab)} />
           ))}
         </Column>
         <Entry label="Settings" icon="settings" href="/settings" current={path.startsWith('/settings')} />

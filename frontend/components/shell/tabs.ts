@@ -6,3 +6,9 @@ export const TABS = {
   live: { label: 'Live', icon: 'sensors', href: '/live', list: 'live-events' },
   scorecards: { label: 'Scorecards', icon: 'edit-note', href: '/scorecards', list: 'scorecards' },
 } as const;
+
+const REACHED_FROM: Record<string, string> = { '/reminders': '/fixtures', '/archive': '/scorecards' };
+
+/** Whether the screen at `path` is a tab, or one that it leads to. */
+export const isWithinTab = (path: string, { href, list }: (typeof TABS)[keyof typeof TABS]) =>
+  (REACHED_FROM[path] ?? path) === href || path.startsWith(`/${list}/`);
