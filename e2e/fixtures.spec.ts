@@ -10,7 +10,7 @@ test('an admin creates a list, then adds, edits and deletes a fixture, and a fol
   setting,
 }) => {
   const [admin, bowler] = [await open(setting.admin, '/fixtures'), await open(setting.bowler, '/fixtures')];
-  await button(admin, 'Create fixture list').click();
+  await button(admin, 'Create a fixture list').click();
   await admin.getByLabel('Season').fill('97');
   await button(admin, 'Create list').click();
   await expect(admin.getByRole('alert')).toHaveText('Enter a whole number from 1900 to 2199');

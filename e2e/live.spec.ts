@@ -56,7 +56,7 @@ test('an admin publishes several games in one step, with mistakes shown beside t
   setting,
 }) => {
   const page = await open(setting.admin, '/live');
-  await button(page, 'Create live event').click();
+  await button(page, 'Create a live event').click();
   await page.getByLabel('Title').fill('Finals day');
   for (let games = 1; games < 8; games++) await button(page, 'Add another game').click();
   await expect(button(page, 'Add another game')).toHaveCount(0);

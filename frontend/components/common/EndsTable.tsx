@@ -3,6 +3,9 @@ import { type EndShots, withRunningTotals } from '@bowls/domain/common';
 import { space, themed } from '../theme';
 import { Text } from './Text';
 
+// Any larger, and a phone's column would break a surname in the middle.
+const NAME_GROWTH = 1.3;
+
 interface Props {
   sideA: string;
   sideB: string;
@@ -46,7 +49,7 @@ function Heading({ side }: { side: string }) {
   const styles = useStyles();
   return (
     <View role="columnheader" style={[styles.side, styles.head]}>
-      <Text variant="smallStrong" centred numberOfLines={2}>
+      <Text variant="smallStrong" centred numberOfLines={2} maxFontSizeMultiplier={NAME_GROWTH}>
         {side}
       </Text>
       <View style={styles.pair} aria-hidden>

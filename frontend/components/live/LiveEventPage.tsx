@@ -8,6 +8,8 @@ import { useDeleteItem } from '@/hooks/useDeleteItem';
 import { api } from '@/services/api';
 import { acceptItem } from '@/services/items';
 import { confirm } from '@/store/confirm';
+import { askPermission } from '@/store/permission';
+import { toast } from '@/store/toasts';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Freshness, type Loading } from '../common/Loaded';
@@ -60,12 +62,19 @@ function Event({ event, query }: { event: LiveEvent; query: Loading<LiveEvent> }
 function ListenButton({ eventId, quiet }: { eventId: string; quiet: boolean }) {
   const listening = useIsListening(eventId);
   const { run, busy } = useSetListening(eventId);
+
+  async function toggle() {
+    run(!listening);
+    if (!listening && (await askPermission()) === 'denied')
+      toast.warning('Notifications are blocked, so ends will show only in the app.');
+  }
+
   return (
     <Button
       kind={listening || quiet ? 'plain' : 'main'}
       icon={listening ? 'notifications-off' : 'notifications-active'}
       label={listening ? 'Stop listening' : 'Listen'}
-      onPress={() => run(!listening)}
+      onPress={toggle}
       busy={busy}
     />
   );

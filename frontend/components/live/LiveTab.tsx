@@ -7,6 +7,7 @@ import { Column, Row } from '../common/layout';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { Section } from '../common/Section';
+import { ShowMore } from '../common/ShowMore';
 import { Text } from '../common/Text';
 import { Totals } from '../common/Totals';
 import { HomeTab } from '../shell/HomeTab';
@@ -20,7 +21,7 @@ export function LiveTab() {
     <HomeTab<LiveEventSummary>
       tab="live"
       whenEmpty="Games that are being scored end by end will appear here."
-      create={{ label: 'Create live event', href: '/live-events/new' }}
+      create={{ label: 'Create a live event', href: '/live-events/new' }}
     >
       {(events) => <Events events={events} />}
     </HomeTab>
@@ -40,16 +41,20 @@ function Events({ events }: { events: LiveEventSummary[] }) {
       </Section>
       {ended.length > 0 && (
         <Section title="Ended">
-          <Card flush>
-            {ended.map(({ id, title, startedAt, timeZone }) => (
-              <ListRow
-                key={id}
-                title={title}
-                detail={sayFullDate(clubClock(startedAt, timeZone).date)}
-                onPress={() => open(id)}
-              />
-            ))}
-          </Card>
+          <ShowMore items={ended} step={20} noun="events">
+            {(shown) => (
+              <Card flush>
+                {shown.map(({ id, title, startedAt, timeZone }) => (
+                  <ListRow
+                    key={id}
+                    title={title}
+                    detail={sayFullDate(clubClock(startedAt, timeZone).date)}
+                    onPress={() => open(id)}
+                  />
+                ))}
+              </Card>
+            )}
+          </ShowMore>{' '}
         </Section>
       )}
     </>
