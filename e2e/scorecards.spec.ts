@@ -1,5 +1,6 @@
 import { PNG } from 'pngjs';
 import { signIn } from '../tools/browser';
+import { newClub } from '../tools/client';
 import { finishedCard, squiggle } from '../tools/scorecards';
 import { button } from './support/find';
 import { expect, test } from './support/test';
@@ -26,6 +27,7 @@ async function keepCard(page, ...ends) {
 async function sendUnsigned(page) {
   await keepCard(page, '3 shots to Ann');
   await button(page, 'Finish').click();
+  await button(page, 'Send').click();
   await button(page, 'Send without signing').click();
 }
 
@@ -105,6 +107,25 @@ test('acceptance 8: a sent card is found in the archive by its competition, and 
   await expect(page.getByRole('img', { name: 'Signature for Bob' }).first()).toBeVisible();
 });
 
+test('with no service worker, a card can still be kept and signed once the signal has gone', async ({
+  open,
+  setting,
+}) => {
+  const page = await open(setting.bowler, '/scorecards', { serviceWorkers: 'block' });
+  const fetched = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  for (const script of ['DetailsPages', 'OwnCardPage', 'SignPage'])
+    await expect.poll(fetched).toContain(script);
+  await page.context().setOffline(true);
+  await sendUnsigned(page);
+  await expect(shown(page, /Waiting to send/)).toBeVisible();
+});
+
 test('a card in play survives the app being closed, and its ends and names can be put right', async ({
   open,
   setting,
@@ -116,6 +137,7 @@ test('a card in play survives the app being closed, and its ends and names can b
   await page.goto(`${setting.bowler.url}/scorecards`);
   await button(page, /In play/).click();
   await button(page, 'Undo last end').click();
+  await expect(page.getByRole('log')).toContainText('End 2 undone: 7 to Bob');
   await button(page, '1 shot to Bob').click();
   await button(page, 'More').click();
   await button(page, /Change names/).click();
@@ -131,15 +153,109 @@ test('a card in play survives the app being closed, and its ends and names can b
   await expect(button(page, /In play/)).toBeHidden();
 });
 
-test('two tabs on one card lose no end', async ({ open, setting }) => {
+test('two tabs on one card show the same score, lose no end, and both follow it to its key', async ({
+  open,
+  setting,
+}) => {
   const page = await open(setting.bowler, '/scorecards');
   await keepCard(page);
   const second = await page.context().newPage();
   await second.goto(page.url());
   await button(second, '2 shots to Ann').click();
-  await expect.poll(() => page.evaluate(() => JSON.stringify({ ...localStorage }))).toContain('endNo');
+  await expect(shown(page, 'Last end: 2 to Ann')).toBeVisible();
   await button(page, '3 shots to Ann').click();
   await expect(page.getByRole('cell', { name: 'Ann 3, total 5' })).toBeVisible();
+
+  await button(page, 'Finish').click();
+  await sign(page, 'Ann');
+  await button(page, 'Send').click();
+  for (const tab of [page, second])
+    await expect(tab.getByRole('img', { name: 'Signature for Ann' }).first()).toBeVisible();
+  expect(await cardsOf(setting)).toHaveLength(1);
+});
+
+test('a second tap where Finish was does not send the card unsigned', async ({ open, setting }) => {
+  const page = await open(setting.bowler, '/scorecards');
+  await keepCard(page, '3 shots to Ann');
+  const { x, y, width, height } = await button(page, 'Finish').boundingBox();
+  await button(page, 'Finish').click();
+  await expect(button(page, 'Send')).toBeVisible();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await button(page, 'Cancel').click();
+  await expect(page.getByRole('img', { name: 'Signature pad for Ann' })).toBeVisible();
+  expect(await cardsOf(setting)).toEqual([]);
+});
+
+test('a card whose club is deleted can still be found, and sent to another club', async ({
+  open,
+  setting,
+}) => {
+  const { admin, bowler, club } = setting;
+  const other = await newClub(bowler.url);
+  const page = await open(bowler, '/scorecards');
+  await keepCard(page, '3 shots to Ann');
+  await admin.delete(`/clubs/${club.id}`);
+  await page.goto(`${bowler.url}/scorecards`);
+  await expect(page).toHaveURL(/\/clubs$/);
+  await button(page, /In play/).click();
+  await button(page, 'Finish').click();
+  await sign(page, 'Ann');
+  await button(page, 'Send').click();
+  await expect(shown(page, /^Not sent. That club can't be found/)).toBeVisible();
+
+  await bowler.put(`/clubs/${other.club.id}/follow`);
+  await button(page, 'Change card').click();
+  await button(page, 'Change it').click();
+  await page.getByRole('radio', { name: other.club.name }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Finish').click();
+  await sign(page, 'Ann');
+  await button(page, 'Send').click();
+  await expect(page).toHaveURL(SENT);
+  expect(await cardsOf(other)).toMatchObject([{ totalA: 3 }]);
+});
+
+test('in a full browser a sent card gives its key, and moves to the archive once there is room', async ({
+  open,
+  setting,
+}) => {
+  const page = await open(setting.bowler, '/scorecards');
+  await keepCard(page, '3 shots to Ann');
+  await button(page, 'Finish').click();
+  await button(page, 'Send').click();
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+      } catch {
+        // Half as much may fit.
+      }
+    }
+  });
+  await button(page, 'Send without signing').click();
+  await expect(shown(page, /The club has this card, and its key is [A-Z2-9]{6}/)).toBeVisible();
+
+  await page.evaluate(() => localStorage.removeItem('filler'));
+  await page.reload();
+  await expect(page).toHaveURL(SENT);
+  expect(await cardsOf(setting)).toHaveLength(1);
+});
+
+test('a score is never split between lines', async ({ open, setting }) => {
+  const page = await open(setting.bowler, '/scorecards');
+  await keepCard(page, '8 shots to Ann', '8 shots to Bob', '8 shots to Ann', '8 shots to Bob');
+  await button(page, 'Finish').click();
+  const linesOfScore = await page
+    .getByRole('heading', { name: 'Ann drew with Bob 16–16' })
+    .evaluate((heading) => {
+      const score = document.createRange();
+      score.selectNodeContents(heading.querySelector('span'));
+      return Array.from({ length: 200 }, (_, extra) => {
+        heading.style.width = `${100 + extra}px`;
+        return score.getClientRects().length;
+      });
+    });
+  expect(new Set(linesOfScore)).toEqual(new Set([1]));
 });
 
 test('neither a Wi-Fi sign-in page nor a lost reply loses a card or makes a second one', async ({
@@ -167,9 +283,9 @@ test('neither a Wi-Fi sign-in page nor a lost reply loses a card or makes a seco
 test('a queued card waits for its own account when another signs in', async ({ open, setting }) => {
   const { admin, bowler } = setting;
   const page = await open(bowler, '/scorecards', { serviceWorkers: 'block' });
-  async function changeTo(member) {
+  async function changeTo(member, ...answers) {
     await page.goto(`${member.url}/settings`);
-    await button(page, 'Sign out').click();
+    for (const name of ['Sign out', ...answers]) await button(page, name).click();
     await expect(page).toHaveURL(/\/sign-in$/);
     await page.unrouteAll();
     await signIn(page, member, '/scorecards');
@@ -178,7 +294,7 @@ test('a queued card waits for its own account when another signs in', async ({ o
   await sendUnsigned(page);
   await expect(shown(page, /Waiting to send/)).toBeVisible();
 
-  await changeTo(admin);
+  await changeTo(admin, 'Sign out anyway');
   await expect(shown(page, 'Your club has nothing published yet')).toBeVisible();
   await expect(shown(page, 'Your unsent cards')).toBeHidden();
   expect(await cardsOf(setting)).toEqual([]);

@@ -48,7 +48,14 @@ test('a key never has 0, O, 1 or I, and is accepted in either case and with spac
 });
 
 describe('searching the archive', () => {
-  const card = (key, date, competitionName, sideA, sideB) => ({ key, date, competitionName, sideA, sideB });
+  const card = (key, date, competitionName, sideA, sideB) => ({
+    key,
+    date,
+    competitionName,
+    format: 'fours',
+    sideA,
+    sideB,
+  });
   const find = cardFinder([
     card('KX7PQ2', '2027-05-08', 'Club Singles', 'Siân O’Neill', 'Bob McSmith'),
     card('B8CDEF', '2027-05-18', 'Over-60s Pairs', 'Ann & Cy', 'Di/Ed'),
@@ -84,6 +91,7 @@ describe('searching the archive', () => {
     ['bob', ['KX7PQ2', 'GH3JKL']],
     ['bob aug', ['GH3JKL']],
     ['cy v di', ['B8CDEF']],
+    ['fours', ['GH3JKL']],
     ['60s', ['B8CDEF']],
     ['4', ['GH3JKL']],
     ['may 2027', ['KX7PQ2', 'B8CDEF']],

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { CardDetails, CardEnd, Signatures } from '@bowls/domain/scorecards';
+import { onWriteByOtherTab } from '@/lib/deviceStorage';
 import { takingTurns } from '@/lib/inTurn';
 import { cardShelf } from '@/services/scorecards/shelf';
 import { useUserId } from './session';
@@ -38,6 +39,12 @@ export const loadOwnCards = (userId: string) =>
     show(userId, cards);
     return cards;
   });
+
+// Or a second window would undo, or have signed, a score other than the one that it shows.
+onWriteByOtherTab((key) => {
+  for (const userId of Object.keys(useStore.getState()))
+    if (shelf.holds(userId, key)) void loadOwnCards(userId);
+});
 
 export const readOwnCard = (userId: string, id: string) =>
   inTurn(async () => {

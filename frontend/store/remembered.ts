@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
 import { create } from 'zustand';
+import { onWriteByOtherTab } from '@/lib/deviceStorage';
 import { accountKey } from '@/lib/server';
 import { toast } from './toasts';
 
@@ -39,10 +39,9 @@ export function remember(name: string, value: unknown) {
 
 /** Keeps one value the same in all of a browser's tabs, so that none saves over another's. */
 export function shareBetweenTabs(name: string) {
-  if (Platform.OS !== 'web') return;
-  window.addEventListener('storage', ({ key, newValue }) => {
+  onWriteByOtherTab((key, json) => {
     const { prefix, values } = useStore.getState();
     if (key === prefix + name)
-      useStore.setState({ values: { ...values, [name]: JSON.parse(newValue ?? 'null') } });
+      useStore.setState({ values: { ...values, [name]: JSON.parse(json ?? 'null') } });
   });
 }

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { searchKey } from '../common';
 import type { CardSummary } from './schemas';
 
-type Searchable = Pick<CardSummary, 'key' | 'competitionName' | 'sideA' | 'sideB' | 'date'>;
+type Searchable = Pick<CardSummary, 'key' | 'competitionName' | 'format' | 'sideA' | 'sideB' | 'date'>;
 
 // Each way of writing a day, in the shape that `wordsOf` leaves it. Days come before months.
 const DATE_WORDS = "EEEE 'the' d do 'of' MMMM yyyy d/M d/M/yy d/M/yyyy M/yyyy yyyy/M yyyy/M/d";
@@ -21,14 +21,14 @@ const inDate = (word: string) => (/^\d/.test(word) ? ` ${word} ` : ` ${word}`);
 
 /**
  * Prepares cards once, so that searching keeps up with typing. A card is found by part of its key,
- * or when every word typed is in its competition, its names or its date.
+ * or when every word typed is in its competition (a friendly goes by its format), its names or its date.
  */
 export function cardFinder<Card extends Searchable>(cards: readonly Card[]) {
   const dates = new Map<string, string>();
   const prepared = cards.map((card) => {
     const date = dates.get(card.date) ?? ` ${format(parseISO(card.date), DATE_WORDS).toLowerCase()} `;
     dates.set(card.date, date);
-    const names = wordsOf(`${card.competitionName ?? ''} ${card.sideA} v ${card.sideB}`).join(' ');
+    const names = wordsOf(`${card.competitionName ?? card.format} ${card.sideA} v ${card.sideB}`).join(' ');
     return { card, key: card.key.toLowerCase(), date, names };
   });
 

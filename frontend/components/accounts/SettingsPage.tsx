@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useChosenClub, useIsAdmin } from '@/hooks/useClubs';
 import { useMe } from '@/hooks/useMe';
-import { signOut } from '@/services/accounts';
 import { chooseAppearance, useAppearance } from '@/store/appearance';
 import { ClubSettings } from '../clubs/ClubSettings';
 import { Button } from '../common/Button';
@@ -9,6 +8,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Choice } from '../forms/Choice';
 import { RemindersLink } from '../reminders/RemindersLink';
+import { useSignOut } from '../scorecards/useSignOut';
 import { Screen } from '../shell/Screen';
 
 const APPEARANCES = [
@@ -22,6 +22,7 @@ export function SettingsPage() {
   const club = useChosenClub();
   const isAdmin = useIsAdmin(club?.id);
   const appearance = useAppearance((state) => state.choice);
+  const signOut = useSignOut();
   return (
     <Screen title="Settings" subtitle={me?.displayName} parent="/">
       <Card flush>
@@ -44,6 +45,12 @@ export function SettingsPage() {
           onPress={() => router.push('/clubs')}
         />
         <RemindersLink />
+        <ListRow
+          icon="inventory-2"
+          title="Archive"
+          detail="Scorecards kept on this device"
+          onPress={() => router.push('/archive')}
+        />
       </Card>
       {club && isAdmin && <ClubSettings club={club} />}
       <Card>

@@ -12,6 +12,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { Loaded } from '../common/Loaded';
 import { TextBox } from '../forms/TextBox';
+import { UnsentCards } from '../scorecards/UnsentCards';
 import { BandButton } from '../shell/BandButton';
 import { Screen } from '../shell/Screen';
 import { DeletedClubs } from './DeletedClubs';
@@ -43,6 +44,8 @@ export function ClubPickerPage() {
         maxLength={LIMITS.name}
         autoCorrect={false}
       />
+      {/* With no club there is no Scorecards tab to find them on. */}
+      {typed === '' && !hasClub && <UnsentCards />}
       {typed === '' && <DeletedClubs />}
       <Loaded query={found}>
         {({ items }) => {

@@ -28,6 +28,10 @@ export function CardScreen({ card, notice, footer, children }: Props) {
     const agreed = await confirm({
       title: 'Discard this card?',
       message: `${whoPlayed(card)}, with ${counted(card.ends.length, 'end')}, will be deleted from this device for good.`,
+      lines:
+        card.status === 'queued'
+          ? ["It may have reached the club already. Check the club's list before entering it again."]
+          : [],
       action: 'Discard card',
       danger: true,
     });

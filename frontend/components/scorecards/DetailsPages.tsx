@@ -6,6 +6,7 @@ import { type CardDetails, cardDetails } from '@bowls/domain/scorecards';
 import { useMyClubs } from '@/hooks/useClubs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
+import { askToKeepStorage } from '@/lib/deviceStorage';
 import { newId } from '@/lib/ids';
 import { goBack } from '@/lib/navigation';
 import { changeCard, startCard } from '@/store/ownCards';
@@ -26,6 +27,7 @@ export function NewCardPage() {
   async function start(details: CardDetails) {
     const id = newId();
     await startCard(userId, id, details);
+    askToKeepStorage();
     return () => router.replace(ownCardPath(id));
   }
 

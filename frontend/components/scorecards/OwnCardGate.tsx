@@ -1,12 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { cardPath } from '@bowls/domain/scorecards';
+import { readArchive } from '@/services/scorecards/archive';
 import { useAttempts } from '@/services/scorecards/queue';
 import { type OwnCard, useOwnCards } from '@/store/ownCards';
+import { useUserId } from '@/store/session';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Skeleton } from '../common/Skeleton';
 import { Screen } from '../shell/Screen';
+import { FROM_DEVICE } from './fromDevice';
 import { ownCardPath } from './words';
 
 /** The statuses in which a card can still be changed. */
@@ -24,7 +28,7 @@ export function OwnCardGate({ only, children }: Props) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const cards = useOwnCards();
   const card = cards?.find((own) => own.id === id);
-  const key = useAttempts((attempts) => attempts[id]?.sent?.key);
+  const { key, isLoading } = useSentKey(id, Boolean(cards && !card));
   const isElsewhere = Boolean(cards && only && !(card && only.includes(card.status)));
 
   useFocusEffect(() => {
@@ -35,7 +39,7 @@ export function OwnCardGate({ only, children }: Props) {
   if (card && !isElsewhere) return children(card);
   return (
     <Screen title="Scorecard" parent="/scorecards">
-      {!cards || key || isElsewhere ? (
+      {!cards || isLoading || key || isElsewhere ? (
         <Skeleton cards={1} />
       ) : (
         <EmptyState
@@ -48,4 +52,17 @@ export function OwnCardGate({ only, children }: Props) {
       )}
     </Screen>
   );
+}
+
+/** The archive is searched only for a card that went from another tab, or before the app was last opened. */
+function useSentKey(id: string, hasGone: boolean) {
+  const userId = useUserId();
+  const key = useAttempts((attempts) => attempts[id]?.sent?.key);
+  const { data, isLoading } = useQuery({
+    ...FROM_DEVICE,
+    queryKey: ['sentKey', id],
+    queryFn: async () => (await readArchive(userId)).find((card) => card.id === id)?.key ?? null,
+    enabled: hasGone && !key,
+  });
+  return { key: key ?? data, isLoading };
 }

@@ -5,6 +5,7 @@ import { type CardEnd, refuseUnlessFinished, withEnd } from '@bowls/domain/score
 import { messageOf } from '@/services/failure';
 import { type OwnCard, changeCard } from '@/store/ownCards';
 import { useUserId } from '@/store/session';
+import { toast } from '@/store/toasts';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -34,7 +35,14 @@ export function Scoring({ card }: { card: OwnCard }) {
   const record = (scorer: CardEnd['scorer']) => (shots: number) =>
     change(({ ends }) => ({ status: 'inProgress', ends: withEnd(ends, scorer, shots) }));
 
-  const undo = () => change(({ ends }) => ({ status: 'inProgress', ends: ends.slice(0, -1) }));
+  const sayShots = ({ shots, scorer }: CardEnd) => `${shots} to ${card[`side${scorer}`]}`;
+
+  // It says what went, so that an end undone by a slip of the thumb can be put back.
+  const undo = () =>
+    change(
+      ({ ends }) => ({ status: 'inProgress', ends: ends.slice(0, -1) }),
+      () => last && toast.good(`End ${last.endNo} undone: ${sayShots(last)}`),
+    );
 
   const finish = () =>
     change(
@@ -64,7 +72,7 @@ export function Scoring({ card }: { card: OwnCard }) {
             End {card.ends.length + 1}
           </Text>
           <Text variant="small" color="quiet" numberOfLines={1} style={styles.last}>
-            {last ? `Last end: ${last.shots} to ${card[`side${last.scorer}`]}` : 'Tap the shots won'}
+            {last ? `Last end: ${sayShots(last)}` : 'Tap the shots won'}
           </Text>
         </Row>
         <ShotsPad side={card.sideA} onPick={record('A')} />

@@ -5,6 +5,7 @@ import { cardTotals, sayCardResult, signature } from '@bowls/domain/scorecards';
 import { useClub } from '@/hooks/useClubs';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { sendQueued } from '@/services/scorecards/queue';
+import { confirm } from '@/store/confirm';
 import { type OwnCard, changeCard } from '@/store/ownCards';
 import { useUserId } from '@/store/session';
 import { Banner } from '../common/Banner';
@@ -20,6 +21,13 @@ import { cardTitle, ownCardPath } from './words';
 export function SignPage() {
   return <OwnCardGate only={['finished']}>{(card) => <Signing card={card} />}</OwnCardGate>;
 }
+
+// Send is where Finish was, so a double tap on Finish would otherwise send the card before anyone could sign.
+const UNSIGNED_QUESTION = {
+  title: 'Send with no signatures?',
+  message: "Once a card is sent, it can't be signed or changed.",
+  action: 'Send without signing',
+};
 
 async function signatureOn(pad: Pad | null, side: string) {
   const png = (await pad?.picture()) ?? null;
@@ -40,6 +48,7 @@ function Signing({ card }: { card: OwnCard }) {
   // Once the card is queued, the gate goes back to it.
   const send = useMutation({
     async mutationFn() {
+      if (!isSigned && !(await confirm(UNSIGNED_QUESTION))) return;
       const signatures = {
         signatureA: await signatureOn(padA.current, card.sideA),
         signatureB: await signatureOn(padB.current, card.sideB),
@@ -57,12 +66,7 @@ function Signing({ card }: { card: OwnCard }) {
       footer={
         <>
           <Banner message={send.error?.message} />
-          <Button
-            icon="send"
-            label={isSigned ? 'Send' : 'Send without signing'}
-            onPress={send.mutate}
-            busy={send.isPending}
-          />
+          <Button icon="send" label="Send" onPress={send.mutate} busy={send.isPending} />
         </>
       }
     >

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { UNSIGNED } from '@bowls/domain/scorecards';
 import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -10,6 +11,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
 import { CardScreen } from './CardScreen';
+import { ownCardPath } from './words';
 
 /** A card that has been signed off, and that its club does not have yet. */
 export function Waiting({ card }: { card: OwnCard }) {
@@ -26,25 +28,23 @@ export function Waiting({ card }: { card: OwnCard }) {
 
   const reopen = useAction(async () => {
     const message = 'Any signatures will be wiped, so both sides will need to sign again.';
-    if (await confirm({ title: 'Change this card?', message, action: 'Change it' }))
-      await changeCard(userId, card.id, ['refused'], () => ({ status: 'finished' }), UNSIGNED);
+    if (!(await confirm({ title: 'Change this card?', message, action: 'Change it' }))) return;
+    await changeCard(userId, card.id, ['refused'], () => ({ status: 'finished' }), UNSIGNED);
+    router.push(`${ownCardPath(card.id)}/edit`);
   });
 
-  const why = online ? (attempt?.problem ?? '') : 'It will go by itself when you have a signal.';
+  function status() {
+    if (isRefused) return `Not sent. ${card.refusal} To send it to another club, tap Change card.`;
+    if (attempt?.keyWithoutCopy)
+      return `The club has this card, and its key is ${attempt.keyWithoutCopy}. It will move to your archive once this device has room.`;
+    const why = online ? (attempt?.problem ?? '') : 'It will go when you have a signal and this app is open.';
+    return `Waiting to send. The card is safe on this device. ${why}`;
+  }
+
   return (
     <CardScreen
       card={card}
-      notice={
-        isRefused ? (
-          <Banner message={`Not sent. ${card.refusal}`} />
-        ) : (
-          <Banner
-            tone="warning"
-            icon="schedule"
-            message={`Waiting to send. The card is safe on this device. ${why}`}
-          />
-        )
-      }
+      notice={<Banner message={status()} {...(!isRefused && { tone: 'warning', icon: 'schedule' })} />}
       footer={
         <Row wrap gap="sm">
           {isRefused && <Button grow kind="plain" label="Change card" onPress={reopen.run} />}

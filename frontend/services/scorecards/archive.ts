@@ -6,8 +6,15 @@ import { cardShelf } from './shelf';
 
 const shelf = cardShelf<{ card: SentCard; fetchedAt: string }>('archive');
 
-export const archiveCard = (userId: string, { signatureA, signatureB, ...card }: Scorecard) =>
-  shelf.write(userId, card.key, { card, fetchedAt: new Date().toISOString() }, { signatureA, signatureB });
+/** False if the device has no room. */
+export function archiveCard(userId: string, { signatureA, signatureB, ...card }: Scorecard) {
+  // Never erased: of two tabs sending one card, the slower may find that its signatures have moved here.
+  const signatures = signatureA || signatureB ? { signatureA, signatureB } : undefined;
+  return shelf.write(userId, card.key, { card, fetchedAt: new Date().toISOString() }, signatures).then(
+    () => true,
+    () => false,
+  );
+}
 
 export const deleteArchived = shelf.remove;
 
@@ -25,10 +32,7 @@ export async function openByKey(userId: string, typed: string): Promise<{ card: 
   if (entry) return { card: { ...entry.card, ...(await shelf.readSignatures(userId, key)) }, kept: true };
 
   const card = expecting(scorecard, await api.get(cardPath(key)));
-  return archiveCard(userId, card).then(
-    () => ({ card, kept: true }),
-    () => ({ card, kept: false }),
-  );
+  return { card, kept: await archiveCard(userId, card) };
 }
 
 /** A Wi-Fi sign-in page answers 200 too, and must never be taken for a card. */

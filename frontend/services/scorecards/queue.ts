@@ -12,6 +12,8 @@ interface Attempt {
   busy?: boolean;
   /** Why it is still waiting. */
   problem?: string;
+  /** The club has it under this key, but the archive had no room. */
+  keyWithoutCopy?: string;
   sent?: SentCard;
 }
 
@@ -51,7 +53,8 @@ async function attempt(userId: string, id: string) {
       sentCard,
       await api.post('/scorecards', { ...card, ...signatures, status: 'finished' }),
     );
-    await archiveCard(userId, { ...sent, ...signatures });
+    const isArchived = await archiveCard(userId, { ...sent, ...signatures });
+    if (!isArchived) return note(id, { keyWithoutCopy: sent.key });
     note(id, { sent });
     await discardCard(userId, id);
     if (isSignedIn(userId)) toast.good(`Card sent. Its key is ${sent.key}.`);

@@ -11,6 +11,8 @@ function notKept(cause: unknown): never {
 export function cardShelf<Entry>(name: string) {
   const keyOf = (userId: string, id: string) => accountKey(userId, `${name}|${id}`);
   return {
+    holds: (userId: string, key: string) => key.startsWith(keyOf(userId, '')),
+
     async readAll(userId: string): Promise<Entry[]> {
       const prefix = keyOf(userId, '');
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
