@@ -1,5 +1,4 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { LIMITS, Refusal, type RefusalKind } from '@bowls/domain/common';
 import { outageOf } from '../database/outage';
 
@@ -25,21 +24,8 @@ const OUTAGES = {
   },
 };
 
-const MAX_FIELDS_NAMED = 20;
-const LONGEST_FIELD_NAME = 80;
-
 function refusalOf(error: FastifyError) {
   if (error instanceof Refusal) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const faults = error.validation
-      .slice(0, MAX_FIELDS_NAMED)
-      .map(
-        ({ instancePath, message = '' }) =>
-          [instancePath.slice(1, LONGEST_FIELD_NAME).replaceAll('/', '.'), message] as const,
-      );
-    const message = faults[0]?.filter(Boolean).join(': ') ?? error.message;
-    return new Refusal('rule', 'invalid', message, { fields: Object.fromEntries(faults.toReversed()) });
-  }
   if (error.statusCode === 413) {
     return new Refusal(
       'tooLarge',

@@ -107,6 +107,18 @@ test('a small workbook that unpacks to a huge size, or spans a huge sheet, is re
   }
 });
 
+test("a refusal's message names the field only when the words are not our own", async () => {
+  const league = (fields) => create('leagues', { teams: ['Oaks', 'Elms'], ...fields });
+  const message = 'Use at most 120 characters';
+  expect((await league({ name: 'a'.repeat(121) })).body).toEqual({
+    code: 'invalid',
+    message,
+    details: { fields: { name: message } },
+  });
+  for (const version of ['one', -1, 0.5, null])
+    expect((await league({ version })).body.message).toMatch(/^version: (Invalid|Too)/);
+});
+
 test('a body crammed with faults is refused for its size, without going through them or quoting them', async () => {
   const refusals = [
     [{ entrants: many(500_000, () => 0) }, /at most 512 entrants/],
