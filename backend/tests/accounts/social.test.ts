@@ -97,6 +97,14 @@ test('a token is useless without the nonce that its app kept', async () => {
   expect((await send(good)).status).toBe(200);
 });
 
+test('a token made for the nonce itself needs nothing else, but works once and only if it was issued', async () => {
+  const alone = async (nonce) => ({ provider: 'local', idToken: (await attempt({ nonce })).idToken });
+  const good = await alone((await start()).nonce);
+  expect((await send(good)).status).toBe(200);
+  expect((await send(good)).status).toBe(401);
+  expect((await send(await alone('made up'))).status).toBe(401);
+});
+
 test('a nonce works once, even when sent five times together, and for 15 minutes', async () => {
   const [good, late] = [await attempt(), await attempt()];
   const answers = await Promise.all(Array.from({ length: 5 }, () => send(good)));

@@ -38,7 +38,7 @@ export const socialSignIn = z.object({
     .string()
     .max(64)
     .optional()
-    .describe('From POST /auth/social/start. No token is accepted without it'),
+    .describe('From POST /auth/social/start. Needed unless the provider was given it in place of its hash'),
   displayName: profile.shape.displayName.optional().describe('For a new account whose token has no name'),
 });
 export type SocialSignIn = z.infer<typeof socialSignIn>;

@@ -72,13 +72,19 @@ export function returnAddress({ state, id_token = '', user = '' }: z.infer<typeo
   return `${RETURN_ADDRESSES[state.startsWith('phone.') ? 'phone' : 'web']}#${answer}`;
 }
 
-export async function signInSocially(context: Context, { idToken, nonce = '', ...rest }: SocialSignIn) {
+/**
+ * A client that gave the provider the nonce itself need not send it again. A token made for the nonce's
+ * hash gains nothing by that, since the hash of a hash was never issued.
+ */
+async function spendNonceOf({ db, now }: Context, claim: string, nonce?: string) {
+  if (nonce !== undefined && claim !== hashOf(nonce)) return false;
+  return spendNonce(db, hashOf(nonce ?? claim), now().toISOString());
+}
+
+export async function signInSocially(context: Context, { idToken, nonce, ...rest }: SocialSignIn) {
   const provider = providerCalled(context, rest.provider);
   const claims = await verifiedClaims(context, provider, idToken);
-  if (
-    claims?.nonce !== hashOf(nonce) ||
-    !(await spendNonce(context.db, claims.nonce, context.now().toISOString()))
-  ) {
+  if (!claims || !(await spendNonceOf(context, claims.nonce, nonce))) {
     throw new Refusal(
       'signedOut',
       'bad_token',
