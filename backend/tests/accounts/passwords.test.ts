@@ -98,6 +98,20 @@ test('a sign-in that races a change of password does not outlive it', async () =
   expect(await signInStatus(member.email, password)).toBe(200);
 });
 
+test('a reset wins over a change of password that was under way', async () => {
+  const member = await newMember(url);
+  const code = await operatorResetCode(context, member.email);
+  const same = { currentPassword: member.password, password: member.password };
+  async function keepChanging() {
+    while ((await member.send('PUT', '/me/password', same)).status !== 401);
+  }
+  const changing = Promise.all([keepChanging(), keepChanging()]);
+  const { body } = await reset(member.email, code);
+  await changing;
+  expect((await client(url, body.token).send('GET', '/me')).status).toBe(200);
+  expect(await signInStatus(member.email, password)).toBe(200);
+});
+
 test('a password is any 10 to 128 characters, however its accents are typed', async () => {
   const register = (password) =>
     stranger.send('POST', '/auth/register', {

@@ -20,13 +20,14 @@ export const rename = (context: Context, caller: Caller, displayName: string) =>
 
 /** What the member entered for a club stays, under an id that no longer leads to anyone. */
 export async function deleteAccount(context: Context, caller: Caller, network: string, password: string) {
-  await requireOwner(context, caller, network, password);
+  const requireStillOwner = await requireOwner(context, caller, network, password);
   await transact(context, async (write) => {
     const clubsRun = () => clubsRunBy(write.db, caller.id, { deleted: false });
     const clubIds = (await clubsRun()).map(({ id }) => id);
     await lockClubs(write.db, clubIds);
     refuseIfLastAdmin(await clubsRun(), caller.id);
     await outdateItems(write, { writtenBy: caller.id });
+    await requireStillOwner(write);
     await deleteUser(write.db, caller.id);
     write.signal({ type: 'account', userId: caller.id });
     for (const id of clubIds) await tellAdmins(write, id);

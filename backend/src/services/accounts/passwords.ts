@@ -43,15 +43,27 @@ export const signInWithPassword = (context: Context, network: string, { email, p
     });
   });
 
-/** So that a phone left on the bar is not enough to take over an account, or to delete it. */
+const notCurrent = (password: string) =>
+  brokenRule(
+    'wrong_password',
+    password ? 'That is not your current password' : 'Enter your current password',
+    'currentPassword',
+  );
+
+/**
+ * So that a phone left on the bar is not enough to take over an account, or to delete it. Resolves to a
+ * check for the transaction that acts on it: a reset made in between must win.
+ */
 export async function requireOwner(context: Context, caller: Caller, network: string, password: string) {
   const { email, passwordHash } = await getUser(context.db, caller.id);
-  if (!passwordHash) return;
-  await limitGuesses(context, 'wrong passwords', { account: email, network }, async () => {
-    if (await isRight(passwordHash, password)) return;
-    const message = password ? 'That is not your current password' : 'Enter your current password';
-    throw brokenRule('wrong_password', message, 'currentPassword');
-  });
+  if (passwordHash) {
+    await limitGuesses(context, 'wrong passwords', { account: email, network }, async () => {
+      if (!(await isRight(passwordHash, password))) throw notCurrent(password);
+    });
+  }
+  return async ({ db }: Write) => {
+    if ((await lockUser(db, caller.id))?.passwordHash !== passwordHash) throw notCurrent(password);
+  };
 }
 
 /** Ends every sign-in but the one whose token is named. */
@@ -72,7 +84,10 @@ export async function changePassword(
   network: string,
   change: PasswordChange,
 ) {
-  await requireOwner(context, caller, network, change.currentPassword);
+  const requireStillOwner = await requireOwner(context, caller, network, change.currentPassword);
   const passwordHash = await hashPassword(change.password);
-  await transact(context, (write) => setPassword(write, caller.id, passwordHash, caller.tokenHash));
+  await transact(context, async (write) => {
+    await requireStillOwner(write);
+    await setPassword(write, caller.id, passwordHash, caller.tokenHash);
+  });
 }
