@@ -1,13 +1,11 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
-import Database from 'better-sqlite3';
+import { copyFile, rename, rm } from 'node:fs/promises';
 import { sql } from 'kysely';
 import type { Config } from '../config';
 import { copyRows, readSqliteTable, tablesInOrder } from '../database/copyRows';
 import { formatOf, migrate } from '../database/migrate';
-import { databaseFile, openDatabase, using } from '../database/open';
-import { copySqlite, isBusy, openSqlite } from '../database/sqlite';
+import { claimDataFolder, databaseFile, openDatabase, using } from '../database/open';
+import { copySqlite, openSqlite } from '../database/sqlite';
 import type { Db } from '../database/tables';
 import { countListeners } from '../push/postgresBus';
 import { pathBefore } from './shelf';
@@ -37,33 +35,27 @@ async function prepare(backup: string, part: string) {
   });
 }
 
-/** Swaps files and reads nothing from the old one, which may be damaged. */
 async function intoSqlite(config: Config, part: string, replace: boolean, keepAt: string) {
+  const release = await claimDataFolder(config);
+  if (!release) throw new Error(STILL_RUNNING);
   const file = databaseFile(config);
-  const log = `${file}-wal`;
-  if (existsSync(file)) {
-    if (isOpenElsewhere(file)) throw new Error(STILL_RUNNING);
-    if (!replace) throw new Error(WOULD_REPLACE);
-    await mkdir(dirname(keepAt), { recursive: true, mode: 0o700 });
-    await copyFile(file, keepAt);
-    if (existsSync(log)) await copyFile(log, `${keepAt}-wal`);
+  try {
+    if (existsSync(file)) {
+      if (!replace) throw new Error(WOULD_REPLACE);
+      await writeBackup(config, keepAt).catch(() => keepDamaged(file, keepAt));
+    }
+    // SQLite would replay the old database's log into the restored one.
+    for (const leftover of ['-wal', '-shm']) await rm(file + leftover, { force: true });
+    await rename(part, file);
+  } finally {
+    await release();
   }
-  // SQLite would replay the old database's log into the restored one.
-  for (const leftover of [log, `${file}-shm`]) await rm(leftover, { force: true });
-  await rename(part, file);
 }
 
-/** A database can leave WAL mode only when nothing else has it open. */
-function isOpenElsewhere(path: string) {
-  const file = new Database(path, { timeout: 0 });
-  try {
-    file.pragma('journal_mode = delete');
-    return false;
-  } catch (error) {
-    return isBusy(error);
-  } finally {
-    file.close();
-  }
+/** Byte for byte, since something may yet be rescued from it. */
+async function keepDamaged(file: string, keepAt: string) {
+  await copyFile(file, keepAt);
+  if (existsSync(`${file}-wal`)) await copyFile(`${file}-wal`, `${keepAt}-wal`);
 }
 
 const intoPostgres = async (config: Config, part: string, replace: boolean, keepAt: string) =>

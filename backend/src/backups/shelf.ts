@@ -3,6 +3,7 @@ import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Config } from '../config';
 import type { Context } from '../context';
+import { databaseFile } from '../database/open';
 import { writeBackup } from './write';
 
 const CHECK_EVERY_MS = 3_600_000;
@@ -15,6 +16,15 @@ export const pathBefore = (config: Config, event: string) => join(folderOf(confi
 /** Named after the migration, so that one which fails at every start cannot fill the disk with copies. */
 export const backUpBefore = (config: Config, migration: string) =>
   writeBackup(config, pathBefore(config, migration));
+
+/** A server that began afresh would, within days, have replaced every daily backup with an empty one. */
+export function refuseIfOnlyBackupsLeft(config: Config) {
+  const folder = folderOf(config);
+  if (existsSync(databaseFile(config)) || !existsSync(folder)) return;
+  throw new Error(
+    `DATA_DIR: The database has gone. Restore a backup from ${folder}, or move that folder away to start afresh.`,
+  );
+}
 
 /** Makes today's backup unless there is one, and only then lets the oldest go. */
 export async function backUpToday(config: Config, now: Date) {

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { Config } from '../config';
 import { copyRows, readPostgresTable, tablesInOrder } from '../database/copyRows';
 import { formatOf, migrate } from '../database/migrate';
 import { migrations } from '../database/migrations';
-import { databaseFile, openDatabase, using } from '../database/open';
+import { databaseFile, openDatabase, requireDatabase, using } from '../database/open';
 import { copySqlite, openSqlite } from '../database/sqlite';
 
 /** Lends an empty file beside `path` that only its owner can read, and removes whatever is left of it. */
@@ -22,16 +21,12 @@ export async function withPartFile(path: string, work: (part: string) => Promise
 }
 
 /** A backup is one SQLite file, whichever database it is taken from. It gets its name only once it is whole. */
-export const writeBackup = (config: Config, path: string) =>
-  withPartFile(path, async (part) => {
-    await (config.DATABASE_URL ? fromPostgres : fromSqlite)(config, part);
+export async function writeBackup(config: Config, path: string) {
+  requireDatabase(config);
+  await withPartFile(path, async (part) => {
+    await (config.DATABASE_URL ? fromPostgres(config, part) : copySqlite(databaseFile(config), part));
     await rename(part, path);
   });
-
-async function fromSqlite(config: Config, path: string) {
-  const file = databaseFile(config);
-  if (!existsSync(file)) throw new Error(`DATA_DIR: There is no database at ${file}`);
-  await copySqlite(file, path);
 }
 
 const fromPostgres = async (config: Config, path: string) =>

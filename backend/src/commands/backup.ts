@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { readConfig } from '../config';
+import { databaseFile } from '../database/open';
 
 export async function backup(file: string) {
   const config = readConfig(process.env);
@@ -11,7 +12,8 @@ export async function backup(file: string) {
 
 export async function restore(file: string, { replace = false }) {
   const { restoreBackup } = await import('../backups/restore');
-  const keptAt = await restoreBackup(readConfig(process.env), file, replace);
-  console.log(`Restored from ${file}`);
+  const config = readConfig(process.env);
+  const keptAt = await restoreBackup(config, file, replace);
+  console.log(`Restored from ${file} to ${config.DATABASE_URL ? 'PostgreSQL' : databaseFile(config)}`);
   if (keptAt) console.log(`What was here before is in ${keptAt}`);
 }

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
-import { IN_MEMORY, blame, readConfig } from '../config';
+import { type Config, IN_MEMORY, blame, readConfig } from '../config';
 import { claimDataFolder } from '../database/open';
 
 // Within the 30 seconds that the compose file allows, and systemd's 90.
@@ -10,7 +10,7 @@ const GRACE_MS = 20_000;
 export async function serve() {
   const config = readConfig(process.env);
   const isOnFile = !config.DATABASE_URL && config.DATA_DIR !== IN_MEMORY;
-  const release = isOnFile && (await claimDataFolder(config));
+  const release = isOnFile && (await claimSqlite(config));
   // The built server is in dist/server, beside dist/web.
   const { app, context } = await buildApp(config, {
     webRoot: fileURLToPath(new URL('../web', import.meta.url)),
@@ -24,6 +24,14 @@ export async function serve() {
   // Not `once`: under npm, Ctrl-C arrives twice, and the second would end the process at once.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop(app));
   console.log(`Bowling Competition Manager is at ${address}`);
+}
+
+async function claimSqlite(config: Config) {
+  const release = await claimDataFolder(config);
+  // Two servers on one file would not hear of each other's saves.
+  if (!release) throw new Error('DATA_DIR: Another server is using this folder. Several need PostgreSQL.');
+  (await import('../backups/shelf')).refuseIfOnlyBackupsLeft(config);
+  return release;
 }
 
 /** Finishes the requests in flight, without waiting for their connections to fall out of use. */

@@ -1,9 +1,16 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { type Config, IN_MEMORY, blame } from '../config';
 import type { Db } from './tables';
 
-export const databaseFile = ({ DATA_DIR }: Config) => join(DATA_DIR, 'bowls.sqlite');
+export const databaseFile = ({ DATA_DIR }: Config) => resolve(DATA_DIR, 'bowls.sqlite');
+
+/** A command run in the wrong folder would otherwise work on a new, empty database. */
+export function requireDatabase(config: Config) {
+  const file = databaseFile(config);
+  if (config.DATABASE_URL || existsSync(file)) return;
+  throw new Error(`DATA_DIR: There is no database at ${file}. Run this in the server's folder.`);
+}
 
 /** The database as it stands, without migrating it. `timeoutMs` bounds each use of a PostgreSQL connection. */
 export async function openDatabase(config: Config, timeoutMs?: number): Promise<Db> {
@@ -17,12 +24,10 @@ export async function openDatabase(config: Config, timeoutMs?: number): Promise<
   return inDataFolder(config, () => openSqlite(databaseFile(config)));
 }
 
-/** Two servers on one SQLite file would not hear of each other's saves. Resolves to the claim's release. */
+/** Resolves to the claim's release, or to nothing if a server or a restore has the folder. */
 export async function claimDataFolder(config: Config) {
   const { takeLock } = await import('./sqlite');
-  const release = await inDataFolder(config, () => takeLock(join(config.DATA_DIR, 'server.lock')));
-  if (!release) throw new Error('DATA_DIR: Another server is using this folder. Several need PostgreSQL.');
-  return release;
+  return inDataFolder(config, () => takeLock(resolve(config.DATA_DIR, 'server.lock')));
 }
 
 const inDataFolder = <Result>({ DATA_DIR }: Config, work: () => Result) =>

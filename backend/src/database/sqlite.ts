@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -12,6 +12,9 @@ export function openSqlite(path: string, journal: 'wal' | 'delete' = 'wal'): Db 
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
 
+  const inodeAtPath = () => (file.memory ? 0 : statSync(path, { throwIfNoEntry: false })?.ino);
+  const opened = inodeAtPath();
+
   // Preparing a statement costs more than running most of ours.
   const statements = new LRUCache<string, Database.Statement>({
     maxSize: 200_000,
@@ -21,9 +24,9 @@ export function openSqlite(path: string, journal: 'wal' | 'delete' = 'wal'): Db 
 
   function prepare(text: string) {
     const statement = statements.memo(text);
-    // SQLite would go on writing to a deleted file, and every result saved there would be lost.
-    if (!statement.readonly && !file.memory && !existsSync(path)) {
-      throw new Database.SqliteError(`${path} has been moved or deleted`, 'SQLITE_READONLY_DBMOVED');
+    // SQLite would go on writing to a deleted or replaced file, and every result saved there would be lost.
+    if (!statement.readonly && inodeAtPath() !== opened) {
+      throw new Database.SqliteError(`${path} has been deleted or replaced`, 'SQLITE_READONLY_DBMOVED');
     }
     return statement;
   }
@@ -66,9 +69,6 @@ export function takeLock(path: string) {
     return async () => void file.close();
   } catch (error) {
     file.close();
-    if (!isBusy(error)) throw error;
+    if (!(error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
   }
 }
-
-export const isBusy = (error: unknown) =>
-  error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY';

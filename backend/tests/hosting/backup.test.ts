@@ -1,4 +1,4 @@
-import { readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { enterDemoSeason } from '../../../demo/season';
@@ -95,6 +95,28 @@ test('a damaged SQLite database, left by a crash, can be restored over', async (
   writeFileSync(databaseFile(site.config), 'rubbish'.repeat(1000));
   expect(await site.run('restore', backup, '--replace')).toMatchObject({ code: 0 });
   expect(await site.contents()).toEqual(before);
+});
+
+test('when the SQLite file has gone, neither a restore under the running server nor a fresh start is allowed', async () => {
+  const { site, server, backup } = await backedUpSeason(SQLITE);
+  const before = await site.contents();
+  rmSync(databaseFile(site.config));
+  expect((await site.run('restore', backup)).stderr).toMatch(/server is running/);
+  await server.stop();
+  expect((await site.run('serve')).stderr).toMatch(/^DATA_DIR: The database has gone. Restore a backup/);
+  expect((await site.run('restore', backup)).stdout).toContain(databaseFile(site.config));
+  await server.start();
+  expect(await site.contents()).toEqual(before);
+});
+
+test('saves that a crash left only in the log are in the copy that a restore keeps', async () => {
+  const { site, server, backup } = await backedUpSeason(SQLITE);
+  await newMember(server.url);
+  const latest = await site.contents();
+  await server.stop('SIGKILL');
+  const { stdout } = await site.run('restore', backup, '--replace');
+  await site.run('restore', /before is in (.+)/.exec(stdout)[1], '--replace');
+  expect(await site.contents()).toEqual(latest);
 });
 
 test('SQLite is backed up once a day, and only the newest daily copies are kept', async () => {

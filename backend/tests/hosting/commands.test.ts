@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { expect, test } from 'vitest';
@@ -19,6 +19,17 @@ test('a mistyped command is refused, and does not start the server', async () =>
   const site = await scratchSite(SQLITE);
   expect((await site.run('bakup', 'club.sqlite')).code).toBe(1);
   expect(existsSync(site.env.DATA_DIR)).toBe(false);
+});
+
+test.each([
+  ['reset-password', 'ann@example.org'],
+  ['appoint-admin', 'Willow Bank BC', 'ann@example.org'],
+  ['backup', 'nightly/club.sqlite'],
+])('%s, run in the wrong folder, says so and makes nothing there', async (...args) => {
+  const folder = scratchFolder();
+  const { code, stderr } = await runCommand(args, {}, folder);
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/no database at .* the server's folder/)]);
+  expect(readdirSync(folder)).toEqual([]);
 });
 
 test.each([

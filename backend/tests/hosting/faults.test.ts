@@ -3,6 +3,7 @@ import { rmSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { migrate } from '../../src/database/migrate';
 import { POSTGRES_URL } from '../support/database';
 import { listen, startServer } from '../support/server';
 import { WIN, clubWithDraw, playedIn } from './support/knockout';
@@ -104,10 +105,26 @@ test('a full disk gives a clear 503, keeps no part of the save and tells nobody,
   await expect.poll(() => stream.notices.map(({ body }) => body)).toEqual([expect.stringMatching(/21\D5/)]);
 });
 
-test("once SQLite's file has been deleted, saves are refused instead of vanishing", async () => {
+test('a member last seen days ago can read while nothing can be written', async () => {
+  let daysLater = 0;
+  const { url, context, close } = await startServer(
+    { DATABASE_URL: SQLITE, LOG_LEVEL: 'silent' },
+    { now: () => new Date(Date.now() + daysLater * 86_400_000) },
+  );
+  onTestFinished(close);
+  const { bowler, path } = await clubWithDraw(url);
+  await sql`pragma query_only = on`.execute(context.db);
+  daysLater = 3;
+  expect((await bowler.send('GET', path)).status).toBe(200);
+});
+
+test("once SQLite's file has been deleted or replaced, saves are refused instead of vanishing", async () => {
   const site = await scratchSite(SQLITE);
   const { admin, ties } = await clubWithDraw((await site.serve({ DAILY_BACKUPS: '0' })).url);
   rmSync(site.env.DATA_DIR, { recursive: true });
-  const answer = await admin.send('PUT', `/ties/${ties[0].id}`, WIN);
-  expect(answer).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  const save = () => admin.send('PUT', `/ties/${ties[0].id}`, WIN);
+  const refused = { status: 503, body: { code: 'unavailable' } };
+  expect(await save()).toMatchObject(refused);
+  await site.query(migrate);
+  expect(await save()).toMatchObject(refused);
 });

@@ -22,7 +22,10 @@ export async function identify(context: Context, token: string): Promise<Caller>
   const idle = session ? now.getTime() - Date.parse(session.lastUsedAt) : Infinity;
   if (!session || idle > IDLE_LIMIT_MS) throw new Refusal('signedOut', 'signed_out', 'Please sign in again.');
   // Once a day is exact enough, and spares nearly every read a write.
-  if (idle > DAY_MS) await touchSession(context.db, tokenHash, now.toISOString());
+  if (idle > DAY_MS) {
+    // A full disk must not stop the member reading.
+    await touchSession(context.db, tokenHash, now.toISOString()).catch((error) => context.log.warn(error));
+  }
   return { id: session.id, displayName: session.displayName, tokenHash };
 }
 
