@@ -37,8 +37,18 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
   },
+  {
+    files: ['domain/src/**', 'frontend/**'],
+    ignores: ['frontend/tests/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes, on phones, lacks it.' })),
+      ],
+    },
+  },
   forbid(['domain/src/**'], {
-    regex: '^(?!\\.|zod$|date-fns|@date-fns/)|(^|/)(backend|frontend)/',
+    regex: '^(?!\\.|zod$|date-fns)|(^|/)(backend|frontend)/',
     message: 'The rules of the game do no I/O and depend on neither side.',
   }),
   forbid(['backend/**'], FRONTEND),

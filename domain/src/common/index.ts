@@ -1,3 +1,4 @@
+export * from './clubClock';
 export * from './dates';
 export * from './ends';
 export * as field from './fields';

@@ -1,9 +1,13 @@
-import '@date-fns/tz';
 import { configure } from '@testing-library/react-native';
 import './notificationCentre';
 import './taskScheduler';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Hermes, which runs the phone app, lacks these.
+for (const name of ['Locale', 'PluralRules', 'ListFormat', 'RelativeTimeFormat', 'supportedValuesOf']) {
+  Reflect.deleteProperty(Intl, name);
+}
 
 // Only native modules are stood in for.
 jest.mock('@react-native-async-storage/async-storage', () =>
