@@ -43,6 +43,10 @@ export type ServerProcess = Awaited<ReturnType<typeof serverProcess>>;
 
 async function launch(program: string, env: Record<string, string>, cwd: string) {
   const child = spawn(process.execPath, [program], { env, cwd, stdio: ['ignore', 'pipe', 'inherit'] });
+  // A script that crashes must not leave its server running.
+  const kill = () => child.kill();
+  process.setMaxListeners(0).once('exit', kill);
+  child.once('exit', () => process.off('exit', kill));
   const url = await new Promise<string>((started, failed) => {
     child.once('exit', (code) => failed(new Error(`The server stopped with code ${code}`)));
     child.stdout.setEncoding('utf8').on('data', (output: string) => {

@@ -1,8 +1,12 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { BandButton } from '../shell/BandButton';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+
+// iOS will not present a dialog or the share sheet while this one is still being dismissed.
+const SHEET_CLOSING_MS = 200;
 
 export interface MenuEntry {
   title: string;
@@ -29,7 +33,8 @@ export function MenuSheet({ title, entries, onClose }: Props & { onClose: () => 
               {...entry}
               onPress={() => {
                 onClose();
-                entry.onPress();
+                if (Platform.OS === 'ios') setTimeout(entry.onPress, SHEET_CLOSING_MS);
+                else entry.onPress();
               }}
             />
           ),

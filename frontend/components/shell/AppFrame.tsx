@@ -12,8 +12,7 @@ import { newQueryClient } from '@/services/queryClient';
 import { restoreAppearance } from '@/store/appearance';
 import { restoreSession, useUserId } from '@/store/session';
 import { FONT_FILES, useColors, useScheme } from '../theme';
-import { Confirmation } from './Confirmation';
-import { Toasts } from './Toasts';
+import { Overlays } from './Overlays';
 
 void preventAutoHideAsync();
 watchConnectivity();
@@ -45,8 +44,7 @@ export function AppFrame() {
       <QueryClientProvider client={signedOutClient}>
         <Stack screenOptions={{ headerShown: false }} />
       </QueryClientProvider>
-      <Toasts />
-      <Confirmation />
+      <Overlays />
     </ThemeProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { useQuestion } from '@/store/confirm';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
-import { Sheet } from '../common/Sheet';
+import { SheetFrame } from '../common/SheetFrame';
 import { Text } from '../common/Text';
 
 export function Confirmation() {
@@ -9,7 +9,7 @@ export function Confirmation() {
   if (!asked) return null;
   const { title, message, lines = [], action, cancel = 'Cancel', danger, answer } = asked;
   return (
-    <Sheet
+    <SheetFrame
       title={title}
       onClose={() => answer(false)}
       footer={
@@ -25,6 +25,6 @@ export function Confirmation() {
           {line}
         </Text>
       ))}
-    </Sheet>
+    </SheetFrame>
   );
 }

@@ -1,0 +1,29 @@
+import { useEffect, useId } from 'react';
+import { create } from 'zustand';
+import { Confirmation } from './Confirmation';
+import { Toasts } from './Toasts';
+
+const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * Toasts and the confirmation, drawn by the topmost layer alone. Under an open sheet a toast would be neither
+ * seen nor read aloud, and iOS presents a second modal only from inside the first.
+ */
+export function Overlays({ inSheet = false }) {
+  const id = useId();
+  const isOnTop = useOpenSheets(({ ids }) => ids.at(-1) === (inSheet ? id : undefined));
+
+  useEffect(() => {
+    if (!inSheet) return;
+    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((open) => open !== id) }));
+  }, [id, inSheet]);
+
+  if (!isOnTop) return null;
+  return (
+    <>
+      <Toasts />
+      <Confirmation />
+    </>
+  );
+}
