@@ -140,6 +140,43 @@ test("the second of two admins sees the first's result and keeps what they typed
   await expectRow(page, 'Yew', '2 1 1 0 0 6 5 +1 2');
 });
 
+test("an editor in which nothing is typed takes up another admin's result", async ({ open, setting }) => {
+  const { path, fixtureIds } = await newLeague(setting, {}, NIGHT);
+  const page = await open(setting.admin, path);
+  for (const [screen, homeShots] of [
+    ['results', 5],
+    [`fixtures/${fixtureIds[1]}`, 7],
+  ]) {
+    await page.goto(`${setting.admin.url}${path}/${screen}`);
+    await box(page, 'Shots for Oak').waitFor();
+    await setting.admin.put(`/league-fixtures/${fixtureIds[1]}`, { homeShots, awayShots: 6 });
+    await expect(box(page, 'Shots for Oak')).toHaveValue(`${homeShots}`);
+  }
+  await box(page, 'Shots for Elm').fill('4');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/Saved: Oak beat Elm 7.{1,3}4/)).toBeVisible();
+});
+
+test("results are entered for the date in view, and a late result is not a team's coming game", async ({
+  open,
+  setting,
+}) => {
+  const { path } = await newLeague(setting, {}, [
+    { home: 'Oak', away: 'Elm', date: '2020-05-04' },
+    { home: 'Oak', away: 'Ash', date: '2020-05-11' },
+    { home: 'Oak', away: 'Yew', date: '2120-05-06' },
+  ]);
+  const page = await open(setting.admin, `${path}?view=fixtures&date=2020-05-04`);
+  await button(page, 'Enter results').click();
+  await expect(box(page, 'Shots for Elm')).toBeVisible();
+  await button(page, 'Back').click();
+  await tab(page, 'Table').click();
+  await button(page, 'Oak').click();
+  await expect(page.getByRole('main')).toContainText(
+    /Coming games.*Yew.*Postponed or awaiting a result.*Elm.*Ash/,
+  );
+});
+
 test('a fixture is added, postponed, rearranged and deleted, and the history says so', async ({
   open,
   setting,

@@ -58,7 +58,7 @@ export function findColumns(headings: string[]): Columns | undefined {
       at[ofHome] ??= home;
       at[ofAway] ??= away;
     }
-    if (at[ofHome] !== undefined && at[ofAway] !== undefined) delete at[both];
+    if (at[ofHome] !== undefined && at[ofAway] !== undefined) at[both] = undefined;
   }
 
   if (at.home !== undefined && at.away !== undefined) delete at.pairing;
@@ -87,6 +87,6 @@ export function findColumnsUnder(upper: string[], lower: string[], inUse: Column
         : (upper[index] ?? ''),
     ),
   );
-  const size = (columns?: Columns) => Object.keys(columns?.at ?? {}).length;
+  const size = (columns?: Columns) => Object.values(columns?.at ?? {}).filter(Number.isInteger).length;
   return stacked && size(stacked) > Math.max(size(alone), size(ofUpper)) ? stacked : alone;
 }

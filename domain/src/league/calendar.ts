@@ -1,4 +1,4 @@
-import { type Verdict, hasResult, verdictFor } from './results';
+import { type Verdict, hasResult, isStillToPlay, verdictFor } from './results';
 import type { Fixture, FixtureDetails } from './schemas';
 
 const FORM_GAMES = 5;
@@ -37,6 +37,16 @@ export function dayToScore(days: MatchDay[], today: string) {
 
 export const gamesOf = (fixtures: Fixture[], team: string) =>
   inPlayingOrder(fixtures.filter(({ home, away }) => home === team || away === team));
+
+/** A team's games as it looks on them today, with its latest result first. */
+export function seasonSoFar(games: Fixture[], today: string) {
+  const isComing = ({ status, date }: Fixture) => status === 'scheduled' && date >= today;
+  return {
+    coming: games.filter(isComing),
+    outstanding: games.filter((game) => isStillToPlay(game) && !isComing(game)),
+    settled: games.filter((game) => !isStillToPlay(game)).reverse(),
+  };
+}
 
 /** A team's last five results, oldest first. */
 export const recentForm = (fixtures: Fixture[], team: string): Verdict[] =>

@@ -30,6 +30,7 @@ import { SelectField } from '../forms/SelectField';
 import { SubmitBar } from '../forms/SubmitBar';
 import { RemindButton } from '../reminders/RemindButton';
 import { type LeagueProps, LeagueScreen, teamOptions } from './LeagueGate';
+import { useRestartIf } from './Restartable';
 import { ResultFields } from './ResultFields';
 import { useFinish } from './useFinish';
 
@@ -52,6 +53,7 @@ export function FixtureEditor({ league, query, fixture }: LeagueProps & { fixtur
   const [home, away] = useWatch({ control, name: ['home', 'away'] });
   const finish = useFinish(league, isDirty);
   const { withVersion, isOvertaken } = useEditedVersion(fixture?.version, query.refetch);
+  useRestartIf(isOvertaken && !isDirty);
   const path = `/league-fixtures/${id}`;
   const game = fixture && gameOfFixture(league, fixture);
 

@@ -11,6 +11,7 @@ import { RemindButton } from '../reminders/RemindButton';
 import { Sides } from './FixtureCard';
 import { FixtureEditor } from './FixtureEditor';
 import { LeagueGate, type LeagueProps, LeagueScreen, Missing } from './LeagueGate';
+import { Restartable } from './Restartable';
 import { openTeam, useMyTeam } from './useMyTeam';
 
 /** Where notices and reminders lead: the facts for a bowler, and the editor for an admin. */
@@ -25,8 +26,13 @@ function OneFixture({ league, query }: LeagueProps) {
   const [first] = useState(fixture);
   const edited = fixture ?? first;
 
-  if (isAdmin && edited)
-    return <FixtureEditor key={fixtureId} league={league} query={query} fixture={edited} />;
+  if (isAdmin && edited) {
+    return (
+      <Restartable key={fixtureId}>
+        <FixtureEditor league={league} query={query} fixture={edited} />
+      </Restartable>
+    );
+  }
   if (!fixture) return <Missing league={league} thing="fixture" />;
 
   const { date, time, venue, movedFrom } = fixture;

@@ -66,7 +66,9 @@ export function ImportedLines({
       <Text variant="strong" role="status">
         {groups.map(({ lines, label }) => `${lines.length} ${label.toLowerCase()}`).join(', ')}
       </Text>
-      <Banner tone="plain" message={notes.join(' ')} />
+      {notes.map((note) => (
+        <Banner key={note} tone="plain" message={note} />
+      ))}
       {groups.map(({ effect, label, tone, lines }) => (
         <ShowMore key={effect} items={lines} step={30} noun="lines">
           {(shown) => (

@@ -19,7 +19,9 @@ const VIEWS = [
 export const LeaguePage = () => <LeagueGate page={TableAndFixtures} />;
 
 function TableAndFixtures({ league, query }: LeagueProps) {
-  const view = useLocalSearchParams().view === 'fixtures' ? 'fixtures' : 'table';
+  const params = useLocalSearchParams<{ view?: string; date?: string }>();
+  const view = params.view === 'fixtures' ? 'fixtures' : 'table';
+  const chosenDate = view === 'fixtures' && params.date ? { date: params.date } : {};
   const isAdmin = useIsAdmin(league.clubId);
   const page = usePageStyle();
   const refreshControl = useRefreshControl(query.refetch);
@@ -38,7 +40,9 @@ function TableAndFixtures({ league, query }: LeagueProps) {
           <Button
             icon="edit-note"
             label="Enter results"
-            onPress={() => router.push(`/leagues/${league.id}/results`)}
+            onPress={() =>
+              router.push({ pathname: '/leagues/[id]/results', params: { id: league.id, ...chosenDate } })
+            }
           />
         )
       }

@@ -27,6 +27,7 @@ import { SubmitBar } from '../forms/SubmitBar';
 import { DateStepper } from './DateStepper';
 import { NoFixtures } from './FixturesView';
 import { LeagueGate, type LeagueProps, LeagueScreen, todayIn } from './LeagueGate';
+import { Restartable, useRestartIf } from './Restartable';
 import { ResultFields, type ResultHandle } from './ResultFields';
 import { useFinish } from './useFinish';
 
@@ -41,7 +42,9 @@ function ChosenNight({ league, query }: LeagueProps) {
   const [likeliest] = useState(dayToScore(days, todayIn(league))?.date ?? '');
   const day = dayFrom(days, date ?? likeliest);
   return day ? (
-    <Night key={date} league={league} query={query} days={days} day={day} />
+    <Restartable key={date}>
+      <Night league={league} query={query} days={days} day={day} />
+    </Restartable>
   ) : (
     <LeagueScreen league={league} title={TITLE}>
       <NoFixtures league={league} />
@@ -63,6 +66,7 @@ function Night({ league, query, days, day }: LeagueProps & { days: MatchDay[]; d
   const handles = useRef<(ResultHandle | null)[]>([]);
   const finish = useFinish(league, isDirty);
   const { withVersion } = useEditedVersion(league.revision, query.refetch);
+  useRestartIf(!isDirty && games.some(({ first, now }) => now.version !== first.version));
 
   const saving = useSubmit(form, async ({ results }) => {
     const rules = { ...league, teams: teamFinder(league.roster) };

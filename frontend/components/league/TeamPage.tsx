@@ -5,12 +5,12 @@ import {
   type League,
   TABLE_COLUMNS,
   gamesOf,
-  isStillToPlay,
   leagueTable,
   recentForm,
   sayAdjustment,
   sayFigure,
   sayPosition,
+  seasonSoFar,
 } from '@bowls/domain/league';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -21,7 +21,7 @@ import { ShowMore } from '../common/ShowMore';
 import { Text } from '../common/Text';
 import { FixtureCard } from './FixtureCard';
 import { FormGuide } from './FormGuide';
-import { LeagueGate, type LeagueProps, LeagueScreen, Missing } from './LeagueGate';
+import { LeagueGate, type LeagueProps, LeagueScreen, Missing, todayIn } from './LeagueGate';
 import { chooseMyTeam, useMyTeam } from './useMyTeam';
 
 export const TeamPage = () => <LeagueGate page={Team} />;
@@ -36,6 +36,7 @@ function Team({ league, query }: LeagueProps) {
 
   const isMine = myTeam === name;
   const games = gamesOf(league.fixtures, row.team);
+  const { coming, outstanding, settled } = seasonSoFar(games, todayIn(league));
   const form = recentForm(games, row.team);
   return (
     <LeagueScreen league={league} title={row.team} onRefresh={query.refetch}>
@@ -76,13 +77,11 @@ function Team({ league, query }: LeagueProps) {
           onPress={() => chooseMyTeam(league, isMine ? undefined : teamId)}
         />
       </Card>
-      <Games title="Coming games" league={league} games={games.filter(isStillToPlay)} step={4} />
-      <Games
-        title="Results"
-        league={league}
-        games={games.filter((game) => !isStillToPlay(game)).reverse()}
-        step={20}
-      />
+      <Games title="Coming games" league={league} games={coming} step={4} />
+      {outstanding.length > 0 && (
+        <Games title="Postponed or awaiting a result" league={league} games={outstanding} step={4} />
+      )}
+      <Games title="Results" league={league} games={settled} step={20} />
     </LeagueScreen>
   );
 }
