@@ -163,6 +163,7 @@ test('two tabs on one card show the same score, lose no end, and both follow it 
   await second.goto(page.url());
   await button(second, '2 shots to Ann').click();
   await expect(shown(page, 'Last end: 2 to Ann')).toBeVisible();
+  await page.bringToFront();
   await button(page, '3 shots to Ann').click();
   await expect(page.getByRole('cell', { name: 'Ann 3, total 5' })).toBeVisible();
 
@@ -172,6 +173,24 @@ test('two tabs on one card show the same score, lose no end, and both follow it 
   for (const tab of [page, second])
     await expect(tab.getByRole('img', { name: 'Signature for Ann' }).first()).toBeVisible();
   expect(await cardsOf(setting)).toHaveLength(1);
+});
+
+test('a finger signs without scrolling the page', async ({ open, setting }) => {
+  const viewport = { width: 360, height: 560 };
+  const page = await open(setting.bowler, '/scorecards', { hasTouch: true, viewport });
+  await keepCard(page, '3 shots to Ann');
+  await button(page, 'Finish').click();
+  const pad = page.getByRole('img', { name: 'Signature pad for Ann' });
+  await pad.hover();
+  const before = await pad.boundingBox();
+  const screen = await page.context().newCDPSession(page);
+  for (const [step, type] of ['touchStart', 'touchMove', 'touchMove', 'touchMove'].entries()) {
+    const touchPoints = [{ x: before.x + 100, y: before.y + 100 - 30 * step }];
+    await screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(() => pad.locator('path').evaluate((ink) => ink.getBBox().height)).toBeGreaterThan(150);
+  expect(await pad.boundingBox()).toEqual(before);
 });
 
 test('a second tap where Finish was does not send the card unsigned', async ({ open, setting }) => {

@@ -3,7 +3,8 @@ import { randomInt } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, PixelRatio, Platform } from 'react-native';
+import { AppState, PixelRatio, Platform, ScrollView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { captureRef } from 'react-native-view-shot';
 import { newCardKey } from '@bowls/domain/scorecards';
@@ -100,6 +101,19 @@ test('a card kept and signed with no signal is sent when the phone reconnects', 
       `document/signatures/${id}/${key}.json`,
     ]),
   );
+});
+
+test('a pen stroke is left neither to the page that scrolls nor to the swipe that goes back', async () => {
+  await launch((await newClub(url)).bowler, '/scorecards');
+  await startOnScreen();
+  await tap('3 shots to Ann');
+  await tap('Finish');
+  const around = [];
+  for (let view = await screen.findByLabelText('Signature pad for Ann'); view; view = view.parent)
+    around.push(view);
+  const nearest = around.find(({ type }) => type === ScrollView || type === GestureHandlerRootView);
+  expect(nearest.type).toBe(ScrollView);
+  expect(around.find(({ type }) => type === 'RNSScreen').props.gestureEnabled).toBe(false);
 });
 
 test('returning to the app sends a card that was waiting', async () => {

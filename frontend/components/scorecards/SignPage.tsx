@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
 import { useRef, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { counted } from '@bowls/domain/common';
 import { cardTotals, sayCardResult, signature } from '@bowls/domain/scorecards';
 import { useClub } from '@/hooks/useClubs';
@@ -19,7 +21,13 @@ import { type Pad, SignaturePad } from './SignaturePad';
 import { cardTitle, ownCardPath } from './words';
 
 export function SignPage() {
-  return <OwnCardGate only={['finished']}>{(card) => <Signing card={card} />}</OwnCardGate>;
+  return (
+    <GestureHandlerRootView>
+      {/* From iOS 26 a swipe to the right anywhere goes back, and a signature is such a swipe. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <OwnCardGate only={['finished']}>{(card) => <Signing card={card} />}</OwnCardGate>
+    </GestureHandlerRootView>
+  );
 }
 
 // Send is where Finish was, so a double tap on Finish would otherwise send the card before anyone could sign.

@@ -1,6 +1,6 @@
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { pictureOf } from '@/lib/picture';
 import { Button } from '../common/Button';
@@ -21,6 +21,7 @@ interface Props {
   ref: Ref<Pad>;
 }
 
+/** Needs a `GestureHandlerRootView` outside anything that scrolls, or Android scrolls with each upright stroke. */
 export function SignaturePad({ side, ink, setInk, ref }: Props) {
   const styles = usePaperStyles();
   const frame = useRef<View>(null);
@@ -58,7 +59,7 @@ export function SignaturePad({ side, ink, setInk, ref }: Props) {
           onPress={() => setInk(() => '')}
         />
       </Row>
-      <GestureHandlerRootView style={styles.paper}>
+      <View style={styles.paper}>
         <GestureDetector gesture={pen}>
           <View
             ref={frame}
@@ -82,7 +83,7 @@ export function SignaturePad({ side, ink, setInk, ref }: Props) {
             </Svg>
           </View>
         </GestureDetector>
-      </GestureHandlerRootView>
+      </View>
     </Column>
   );
 }
