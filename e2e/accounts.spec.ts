@@ -78,8 +78,9 @@ test("a provider's answer that this tab did not ask for is ignored", async ({ pa
 test('a forgotten password is replaced with an emailed code', async ({ page, hosted: { url, post } }) => {
   const { email } = await newMember(url);
   await page.goto(url);
+  await page.getByLabel('Email address').fill(email);
   await button(page, 'Forgotten your password?').click();
-  await page.getByLabel('Your email address').fill(email);
+  await expect(page.getByLabel('Your email address')).toHaveValue(email);
   await button(page, 'Email me a code').click();
   await enterCode(page, '1');
   await expect(page.getByRole('alert')).toContainText('That code is wrong');

@@ -52,6 +52,9 @@ test('an invitation link survives signing in, and a removed admin loses the cont
   await button(secretary, 'Remove Jo Joiner').click();
   await button(secretary, 'Remove').click();
   await expect(row(page, 'Club details')).toBeHidden();
+
+  await page.goto(server.url + link);
+  await expect(page.getByText('That code is wrong, used or out of date')).toBeVisible();
 });
 
 test('a club deleted by mistake is restored, and its followers get it back without a reload', async ({

@@ -8,6 +8,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { resetPassword } from '@/services/accounts';
 import { api } from '@/services/api';
 import { toast } from '@/store/toasts';
+import { useTypedEmail } from '@/store/typedEmail';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { NotLoaded } from '../common/Loaded';
@@ -25,7 +26,8 @@ const INTROS = {
 export function ResetPasswordPage() {
   const params = useLocalSearchParams<{ next?: string }>();
   const options = useAuthOptions();
-  const [step, setStep] = useState({ hasCode: false, email: '', sent: false });
+  const typed = useTypedEmail();
+  const [step, setStep] = useState({ hasCode: false, email: typed.email, sent: false });
   const { hasCode, email, sent } = step;
   const mail = options.data?.mail;
 

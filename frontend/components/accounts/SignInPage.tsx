@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { credentials } from '@bowls/domain/accounts';
 import { useSubmit } from '@/hooks/useSubmit';
 import { signIn } from '@/services/accounts';
+import { useTypedEmail } from '@/store/typedEmail';
 import { Button } from '../common/Button';
 import { EMAIL_INPUT, PasswordField, TextField } from '../forms/fields';
 import { SubmitBar } from '../forms/SubmitBar';
@@ -14,6 +15,12 @@ export function SignInPage() {
   const params = useLocalSearchParams<{ next?: string }>();
   const form = useForm({ resolver: zodResolver(credentials), defaultValues: { email: '', password: '' } });
   const signingIn = useSubmit(form, signIn);
+
+  function toReset() {
+    useTypedEmail.setState({ email: form.getValues('email') });
+    router.replace({ pathname: '/reset-password', params });
+  }
+
   return (
     <WelcomeFrame title="Sign in" intro="Welcome back to the green.">
       <TextField
@@ -31,11 +38,7 @@ export function SignInPage() {
         onSubmitEditing={signingIn.submit}
       />
       <SubmitBar label="Sign in" {...signingIn} />
-      <Button
-        kind="link"
-        label="Forgotten your password?"
-        onPress={() => router.replace({ pathname: '/reset-password', params })}
-      />
+      <Button kind="link" label="Forgotten your password?" onPress={toReset} />
       <ProviderButtons />
       <Button
         kind="tinted"

@@ -62,7 +62,6 @@ function AdminRow({ club, admin: { id, displayName }, alone }: { club: Club; adm
 
   return (
     <ListRow
-      icon="person"
       title={isMe ? `${displayName} (you)` : displayName}
       detail={alone ? 'The only admin. Invite a second, in case you are away.' : undefined}
       trailing={

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { type Club, invitationCode } from '@bowls/domain/clubs';
 import { chooseClub } from '@/hooks/useClubs';
 import { useSubmit } from '@/hooks/useSubmit';
 import { api } from '@/services/api';
 import { toast } from '@/store/toasts';
+import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { TextField } from '../forms/fields';
@@ -20,14 +21,15 @@ export function InvitationPage() {
   const refresh = useRefreshMe();
   const form = useForm({ resolver: zodResolver(invitationCode), values: { code: linked } });
   const typed = useWatch({ control: form.control, name: 'code' });
+  const fault = useFormState({ control: form.control }).errors.code;
 
-  // Someone who followed a link is shown whose it is before they accept.
-  const invitedTo = useQuery({
+  // Someone who followed a link is shown whose it is, or that it is no good, before they accept.
+  const { data: invitedTo, error } = useQuery({
     queryKey: ['invitation', linked],
     queryFn: () => api.post<Club>('/invitations/look-up', { code: linked }),
     enabled: linked !== '',
     meta: { keep: false },
-  }).data;
+  });
 
   const accepting = useSubmit(form, async (code) => {
     const club = await api.post<Club>('/invitations/accept', code);
@@ -49,6 +51,7 @@ export function InvitationPage() {
           <ListRow icon="groups" title={invitedTo.name} detail={describeClub(invitedTo)} />
         </Card>
       )}
+      {error && typed === linked && !fault && <Banner message={error.message} />}
       <Card>
         <TextField
           control={form.control}
