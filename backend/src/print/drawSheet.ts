@@ -1,4 +1,5 @@
-import { capitalised, counted } from '@bowls/domain/common';
+import { setImmediate } from 'node:timers/promises';
+import { capitalised, counted, sayInstant } from '@bowls/domain/common';
 import {
   type Competition,
   SIDES,
@@ -21,6 +22,10 @@ import { INK, PAGE, type Pdf, pdfOf, printLine } from './document';
 const ROUNDS_A_PAGE = 5;
 const WIDEST_SPACING = 64;
 const SMALLEST_TYPE = 5.5;
+/** Letters in a name that one line of a full page cannot hold. */
+const LONG_NAME = 28;
+/** A full page's early rounds have no height to wrap long names in, so they take width from the later ones. */
+const LONG_NAME_SHARES = [1.4, 1.25, 0.85, 0.75, 0.75];
 
 interface Part {
   title: string;
@@ -54,23 +59,33 @@ interface Line {
   width: number;
   /** How much room there is above the line. */
   room: number;
+  /** The largest type to use. */
+  type: number;
 }
 
 /** A line to write on, with the name above it, if known, in the largest type that fits. */
-function printName(pdf: Pdf, { x, y, width, room }: Line, name: string, isBold: boolean, under: string[]) {
+function printName(
+  pdf: Pdf,
+  { x, y, width, room, type }: Line,
+  name: string,
+  isBold: boolean,
+  under: string[],
+) {
   pdf
     .moveTo(x, y)
     .lineTo(x + width, y)
     .stroke(INK.rule);
   const box = { width: width - 8, lineGap: -1 };
-  let size = Math.min(13, width / 11);
+  let size = type;
   pdf.font(isBold ? 'strong' : 'body').fillColor(INK.text);
   const needed = () => pdf.fontSize(size).heightOfString(name, box);
-  while (needed() > room && size > SMALLEST_TYPE) size -= 0.5;
+  const words = name.split(/[ -]/);
+  const breaksWord = () => words.some((word) => pdf.widthOfString(word) > box.width);
+  while ((needed() > room || breaksWord()) && size > SMALLEST_TYPE) size -= 0.5;
   const height = Math.min(needed(), room);
   pdf.text(name, x + 4, y - height - 2, { ...box, height: height + 2, ellipsis: true });
 
-  const small = { size: Math.min(9, width / 14), minSize: SMALLEST_TYPE, color: 'quiet' } as const;
+  const small = { size: Math.min(9, type * 0.8), minSize: SMALLEST_TYPE, color: 'quiet' } as const;
   under.forEach((text, row) =>
     printLine(pdf, text, x + 4, y + (row + 1) * (small.size + 1.5), box.width, small),
   );
@@ -94,21 +109,27 @@ function printPart(pdf: Pdf, top: number, competition: Competition, sheet: Sheet
   // In a wide draw the last line goes inside the last bracket, which leaves more width for names.
   const isTucked = rounds.length > 3;
   const width = PAGE.width / (rounds.length + (isTucked ? 0 : 1));
+  const hasLongNames = competition.entrants.some(({ label }) => label.length > LONG_NAME);
+  const shares = hasLongNames && rounds.length === ROUNDS_A_PAGE ? LONG_NAME_SHARES : rounds.map(() => 1);
   const start = top + 36;
   const spacing = Math.min(WIDEST_SPACING, (PAGE.bottom - start - 8) / 2 ** rounds.length);
   const lineAt = (column: number, row: number): Line => ({
-    x: PAGE.left + column * width,
+    x: PAGE.left + shares.slice(0, column).reduce((sum, share) => sum + share, 0) * width,
     y: start + ((row + 0.5) * 2 ** column + 0.4) * spacing,
-    width,
-    room: Math.min(44, spacing * 2 ** column - (column > 0 || part.sourceOf ? 22 : 3)),
+    width: width * (shares[column] ?? 1),
+    type: Math.min(13, width / 11),
+    room: Math.min(column > 1 ? 56 : 44, spacing * 2 ** column - (column > 0 || part.sourceOf ? 22 : 3)),
   });
 
   pdf.lineWidth(0.75).rect(PAGE.left, top, PAGE.width, 30).fill(INK.tint);
   rounds.forEach(({ round, ties }, column) => {
-    const x = lineAt(column, 0).x + 4;
+    const { x, width: across } = lineAt(column, 0);
     const heading = { font: 'heading', minSize: 6, color: 'green' } as const;
-    printLine(pdf, roundName(round, sheet.finalRound), x, top + 13, width - 8, heading);
-    printLine(pdf, sayPlayBy(competition.playBy[round]) ?? '', x, top + 24, width - 8, { size: 8 });
+    printLine(pdf, roundName(round, sheet.finalRound), x + 4, top + 13, across - 8, heading);
+    printLine(pdf, sayPlayBy(competition.playBy[round]) ?? '', x + 4, top + 24, across - 8, {
+      size: 8,
+      minSize: 6,
+    });
 
     ties.forEach((tie, index) => {
       if (tie.isBye && round === 0) return;
@@ -122,15 +143,16 @@ function printPart(pdf: Pdf, top: number, competition: Competition, sheet: Sheet
       });
       const [upper, lower] = [lineAt(column, index * 2), lineAt(column, index * 2 + 1)];
       pdf
-        .moveTo(upper.x + width, upper.y)
-        .lineTo(upper.x + width, lower.y)
+        .moveTo(upper.x + upper.width, upper.y)
+        .lineTo(upper.x + upper.width, lower.y)
         .stroke(INK.rule);
     });
   });
 
   const last = part.ties.at(-1);
   const line = lineAt(rounds.length, 0);
-  const placed = isTucked ? { ...line, x: line.x - width * 1.4, width: width * 1.4 } : line;
+  const lastWidth = lineAt(rounds.length - 1, 0).width + width / 2;
+  const placed = isTucked ? { ...line, x: line.x - lastWidth, width: lastWidth } : line;
   printName(pdf, placed, sheet.entrant(last?.winnerId ?? null)?.label ?? '', true, [
     part.prize,
     ...captionOf(last),
@@ -139,9 +161,10 @@ function printPart(pdf: Pdf, top: number, competition: Competition, sheet: Sheet
 
 /** The draw for the notice board, with results so far and blank lines for the rest. */
 export function drawSheetPdf(club: string, competition: Competition) {
-  const { name, format, entrants, status } = competition;
+  const { name, format, entrants, status, updatedAt, timeZone } = competition;
   const sheet = readSheet(competition);
-  return pdfOf({ club, title: name, foot: sayDraw(competition) }, (pdf, addPage) => {
+  const foot = `${sayDraw(competition)}. Last changed ${sayInstant(updatedAt, timeZone)}`;
+  return pdfOf({ club, title: name, foot }, async (pdf, addPage) => {
     for (const part of partsOf(competition)) {
       const subtitle = [
         status === 'draft' && 'Draft',
@@ -150,6 +173,8 @@ export function drawSheetPdf(club: string, competition: Competition) {
         'The upper side in each tie is the challenger',
       ];
       printPart(pdf, addPage(subtitle.filter(Boolean).join(' · ')), competition, sheet, part);
+      // Other requests get their turn between pages.
+      await setImmediate();
     }
   });
 }

@@ -26,6 +26,15 @@ test.for([
   },
 );
 
+test('the sheet is made again after a result, and not before', async () => {
+  const { id } = await publishedCompetition(setting, 4);
+  const print = () => setting.bowler.get(`/competitions/${id}/sheet.pdf`);
+  const first = await print();
+  expect(first.equals(await print())).toBe(true);
+  await playTies(setting.admin, id, 1);
+  expect(first.equals(await print())).toBe(false);
+});
+
 test('the results file has a row for each tie, and a name that looks like a formula stays text', async () => {
   const { id } = await publishedCompetition(setting, ['=1+1', 'Lee, "Tiny" Ŵ', '@home']);
   await playTies(setting.admin, id, 1, () => ({ scoreA: 21, scoreB: 0 }));
