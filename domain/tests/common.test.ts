@@ -22,6 +22,13 @@ test('a pasted list loses its numbering and bullets but keeps digits that belong
   ]);
 });
 
+test("a pasted cell loses a spreadsheet's quotes and a web page's no-break spaces", () => {
+  expect(readNameList('"Mo\u00a0Khan"\t"Lee, T."\nTom "Tiny" Ray').map(({ label }) => label)).toEqual([
+    'Mo Khan / Lee, T.',
+    'Tom "Tiny" Ray',
+  ]);
+});
+
 test("dates and times are read on the club's own clock", () => {
   const instant = clubInstant('2027-01-16', '09:00', 'Pacific/Auckland');
   expect(instant.toISOString()).toBe('2027-01-15T20:00:00.000Z');

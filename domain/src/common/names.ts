@@ -20,6 +20,7 @@ export interface ListedName {
 
 // "1.", "2)", "3<tab>" or a bullet; "4th Battalion" and "1066 Club" keep their digits.
 const LIST_MARK = /^(?:\(?\d{1,3}(?:[.)](?!\d)| *\t|\s+[-–]\s)|[•·▪◦*]|[-–]\s)\s*/;
+const QUOTED = /^"([^"]*)"$/;
 
 /** Reads one name a line from text typed or pasted; a spreadsheet's cells become "A / B". */
 export function readNameList(pasted: string): ListedName[] {
@@ -31,7 +32,12 @@ export function readNameList(pasted: string): ListedName[] {
         .trimStart()
         .replace(LIST_MARK, '')
         .split('\t')
-        .map((cell) => cell.trim())
+        .map((cell) =>
+          cell
+            .trim()
+            .replace(/\u00a0/g, ' ')
+            .replace(QUOTED, '$1'),
+        )
         .filter(Boolean)
         .join(' / '),
     }))

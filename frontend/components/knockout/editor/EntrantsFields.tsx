@@ -47,6 +47,10 @@ export function EntrantsFields({ form: { control, setValue, clearErrors }, clubI
         .join('\n'),
     );
 
+  const removal = (line: number) => (
+    <Button kind="plain" label={`Remove line ${line}`} onPress={() => removeLine(line)} />
+  );
+
   function borrow(earlier: Competition) {
     if (list.length === 0) setValue('format', earlier.format);
     setList(withLines(typed, listOf(earlier)));
@@ -78,11 +82,11 @@ export function EntrantsFields({ form: { control, setValue, clearErrors }, clubI
               ? `Line ${line}: ${list.find((name) => name.line === line)?.label.slice(0, LIMITS.name)}`
               : message
           }
-          action={<Button kind="plain" label={`Remove line ${line}`} onPress={() => removeLine(line)} />}
+          action={removal(line)}
         />
       ))}
-      {warnings.slice(0, MOST_REMARKS).map(({ message }, index) => (
-        <Banner key={index} tone="warning" message={message} />
+      {warnings.slice(0, MOST_REMARKS).map(({ line, message }, index) => (
+        <Banner key={index} tone="warning" message={message} action={removal(line)} />
       ))}
       {unshown > 0 && <Text color="quiet">And {unshown} more.</Text>}
       {list.length > 0 && list.length <= LIMITS.entrants && (
