@@ -1,5 +1,5 @@
 import { DESKTOP } from '../tools/browser';
-import { numberedPlayers, publishedCompetition } from '../tools/competitions';
+import { drawnCompetition, numberedPlayers, publishedCompetition } from '../tools/competitions';
 import { button } from './support/find';
 import {
   expectShown,
@@ -63,6 +63,42 @@ test('an unsaved list survives a reload, and a saved draft is reopened', async (
   await page.getByRole('button', { name: 'Not drawn yet' }).click();
   await button(page, 'Open the list').click();
   await expect(page.getByLabel('Entrants', { exact: true })).toHaveValue('Ann Lee\nBob Ray\nCy Dale');
+});
+
+test('a name typed for a draft and left unsaved is not entered once it is published', async ({
+  setting,
+  open,
+}) => {
+  const { id } = await drawnCompetition(setting, ['Ann', 'Bob', 'Cy']);
+  const page = await open(setting.admin, `/competitions/${id}/edit`);
+  await page.getByLabel('Add one at a time').fill('Di');
+  await button(page, 'Back').click();
+  await button(page, 'Save and publish').click();
+  await expectShown(page, '0 of 2 played');
+
+  await fromMenu(page, 'Name and notes');
+  await page.getByLabel('Notes').fill('First to 21');
+  await button(page, 'Save').click();
+  await expect(roundTab(page, 'Preliminary round')).toBeVisible();
+  const { entrants, notes } = await setting.admin.get(`/competitions/${id}`);
+  expect([entrants.length, notes]).toEqual([3, 'First to 21']);
+});
+
+test("typing kept from an earlier visit does not undo another admin's change", async ({ setting, open }) => {
+  const { id } = await publishedCompetition(setting, 4);
+  const page = await open(setting.admin, `/competitions/${id}/edit`);
+  await page.getByLabel('Notes').fill('First to 21');
+  await button(page, 'Back').click();
+  await setting.admin.put(`/competitions/${id}`, { name: 'Jubilee Cup' });
+  await expectShown(page, /^Jubilee Cup$/);
+
+  await fromMenu(page, 'Name and notes');
+  await button(page, 'Save').click();
+  await expect(roundTab(page, 'Final')).toBeVisible();
+  expect(await setting.admin.get(`/competitions/${id}`)).toMatchObject({
+    name: 'Jubilee Cup',
+    notes: 'First to 21',
+  });
 });
 
 test('a draw from a hat is matched to its paper on a desktop', async ({ setting, open }) => {

@@ -17,7 +17,14 @@ import { ChoiceField, TextField } from '../../forms/fields';
 import { Screen } from '../../shell/Screen';
 import { type Opened, competitionHref } from '../CompetitionGate';
 import { useCompetitionWrite } from '../saving';
-import { type CompetitionValues, competitionForm, editOf, entrantsOf, valuesOf } from './competitionForm';
+import {
+  type CompetitionValues,
+  alterationsOf,
+  competitionForm,
+  editOf,
+  entrantsOf,
+  valuesOf,
+} from './competitionForm';
 import { EntrantsFields } from './EntrantsFields';
 
 const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: capitalised(value) }));
@@ -32,33 +39,34 @@ const ORDERS = [
 
 interface Unsaved {
   id: string;
-
-  values: CompetitionValues;
+  values: Partial<CompetitionValues>;
 }
 
 /** Whatever is typed is kept on the device until it is saved, so there is no need to ask before leaving. */
 export function CompetitionEditor({ clubId, competition, refetch }: Partial<Opened> & { clubId: string }) {
-  const key = `unsaved-competition|${competition?.id ?? clubId}`;
+  const isPublished = competition !== undefined && competition.status !== 'draft';
+  // A list typed for a draft must not come back, unseen, in the shorter form of a published competition.
+  const [key] = useState(`unsaved-${isPublished ? 'details' : 'competition'}|${competition?.id ?? clubId}`);
   const [unsaved, setUnsaved] = useState(() => recall<Unsaved>(key));
-  const [id] = useState(() => competition?.id ?? unsaved?.id ?? newId());
+  const [id, setId] = useState(() => competition?.id ?? unsaved?.id ?? newId());
   const { withVersion, isOvertaken } = useEditedVersion(competition?.version, refetch);
   const [opened] = useState(() => valuesOf(competition));
   const write = useCompetitionWrite(id);
   const form = useForm({
     resolver: zodResolver(competitionForm),
-    defaultValues: unsaved?.values ?? opened,
+    defaultValues: { ...opened, ...unsaved?.values },
   });
   const { control, subscribe, reset } = form;
-  const isPublished = competition !== undefined && competition.status !== 'draft';
   const wantsDraw = useRef(false);
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values, name }) => name && remember(key, { id, values } satisfies Unsaved),
+        callback: ({ values, name }) =>
+          name && remember(key, { id, values: alterationsOf(values, opened) } satisfies Unsaved),
       }),
-    [subscribe, key, id],
+    [subscribe, key, id, opened],
   );
 
   const { submit, busy, problem } = useSubmit(form, async (values) => {
@@ -68,9 +76,9 @@ export function CompetitionEditor({ clubId, competition, refetch }: Partial<Open
     }
     const edit = editOf(values, competition && opened);
     const saved = await withVersion((version) => write('put', '', { ...edit, clubId, version }));
+    remember(key, undefined);
     if (wantsDraw.current) await write('post', '/draw', { mode, order, version: saved.version });
     else toast.good(isPublished ? 'Saved' : 'Draft saved. Only admins can see it.');
-    remember(key, undefined);
     if (competition) goBack(competitionHref(id));
     else if (wantsDraw.current) router.replace(competitionHref(id));
     else goBack('/');
@@ -84,6 +92,8 @@ export function CompetitionEditor({ clubId, competition, refetch }: Partial<Open
     reset(opened);
     remember(key, undefined);
     setUnsaved(undefined);
+    // The old id may have been saved after all, if only the reply was lost.
+    if (!competition) setId(newId());
   }
 
   return (

@@ -30,15 +30,19 @@ export const competitionForm = competitionDetails
 
 export type CompetitionValues = z.infer<typeof competitionForm>;
 
-/** Only what differs from the form as it was opened, so that another admin's changes to the rest are kept. */
+/** What differs from the form as it was opened. Only this is kept or sent, so that others' changes to the rest stand. */
+export const alterationsOf = (values: CompetitionValues, opened: CompetitionValues | undefined) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== opened?.[name as keyof CompetitionValues]),
+  ) as Partial<CompetitionValues>;
+
 export function editOf(values: CompetitionValues, opened: CompetitionValues | undefined): CompetitionEdit {
-  const ifChanged = <Name extends keyof CompetitionValues>(name: Name) =>
-    values[name] === opened?.[name] ? undefined : values[name];
-  const isSameList = withLines(values.entrants, values.adding) === opened?.entrants;
+  const { name, format, notes, entrants, adding } = alterationsOf(values, opened);
+  const isSameList = entrants === undefined && adding === undefined;
   return {
-    name: ifChanged('name'),
-    format: ifChanged('format'),
-    notes: ifChanged('notes'),
+    name,
+    format,
+    notes,
     entrants: isSameList ? undefined : entrantsOf(values).map(({ label }) => ({ label })),
   };
 }
