@@ -61,6 +61,25 @@ test('half a score and a level score are explained beside the boxes', async ({ s
   await expect(tieCard(page, 1)).toContainText('Both scratched');
 });
 
+test('100–98, typed straight through on a phone, is queried before the wrong side wins', async ({
+  setting,
+  open,
+}) => {
+  const { id, ties } = await publishedCompetition(setting, NAMES);
+  const page = await open(setting.admin, `/competitions/${id}/ties/${ties[0].id}`);
+  await expect(scoreBoxes(page).first()).toBeFocused();
+  await page.keyboard.type('10098');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('A Smith 10, B Jones 98');
+  await button(page, 'Change it').click();
+
+  await scoreBoxes(page).first().press('End');
+  await page.keyboard.type('0');
+  await scoreBoxes(page).last().fill('98');
+  await button(page, 'Save').click();
+  await expect(tieCard(page, 1)).toHaveAccessibleName(/A Smith beat B Jones 100–98/);
+});
+
 test("the second of two admins sees the first's change and keeps what they typed", async ({
   setting,
   open,

@@ -1,10 +1,13 @@
-import { type Ref, useImperativeHandle, useRef } from 'react';
+import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Column, Row } from '../common/layout';
 import { Text } from '../common/Text';
 import { space, type, useTextScale } from '../theme';
 import { Labelled, useBoxStyles } from './Labelled';
+
+/** Any larger, and a long surname is wider than a phone. */
+const NAME_GROWTH = 1.6;
 
 interface Props<Values extends FieldValues, Checked> extends TextInputProps {
   control: Control<Values, unknown, Checked>;
@@ -13,8 +16,6 @@ interface Props<Values extends FieldValues, Checked> extends TextInputProps {
   side: string;
   /** A line under the side's name, such as "Home". */
   detail?: string;
-  /** What screen readers call the box: "Score for" and the side, unless given. */
-  label?: string;
   ref?: Ref<{ focus: () => void }>;
 }
 
@@ -24,7 +25,6 @@ export function ScoreField<Values extends FieldValues, Checked>({
   name,
   side,
   detail,
-  label = `Score for ${side}`,
   ref,
   ...input
 }: Props<Values, Checked>) {
@@ -33,6 +33,12 @@ export function ScoreField<Values extends FieldValues, Checked>({
   const { ref: register, value, onChange, onBlur } = field;
   const scale = useTextScale();
   const width = 32 + 56 * scale;
+  const label = `Score for ${side}`;
+  // The box goes under the name sooner than break a word of it.
+  const longestWord = Math.max(11, ...side.split(/[\s-]/).map((word) => word.length));
+  const nameWidth = longestWord * 10.5 * Math.min(scale, NAME_GROWTH);
+  // A browser selects a moment after the focus, which in an empty box could catch the first digit typed.
+  const [wasFilled] = useState(value !== '');
   const error = fieldState.error?.message;
   const inner = useRef<TextInput>(null);
   const handle = () => ({ focus: () => inner.current?.focus() });
@@ -42,8 +48,10 @@ export function ScoreField<Values extends FieldValues, Checked>({
   return (
     <Labelled label={label} error={error} hideLabel>
       <Row wrap>
-        <Column gap="none" style={{ flexGrow: 1, flexBasis: 110 * scale }}>
-          <Text variant="heading">{side}</Text>
+        <Column gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: nameWidth }}>
+          <Text variant="heading" maxFontSizeMultiplier={NAME_GROWTH}>
+            {side}
+          </Text>
           {detail ? (
             <Text variant="small" color="quiet">
               {detail}
@@ -56,7 +64,7 @@ export function ScoreField<Values extends FieldValues, Checked>({
           aria-invalid={Boolean(error)}
           inputMode="numeric"
           autoComplete="off"
-          selectTextOnFocus
+          selectTextOnFocus={wasFilled}
           value={value}
           onChangeText={onChange}
           onBlur={onBlur}

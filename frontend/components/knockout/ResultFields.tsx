@@ -3,7 +3,6 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { SIDES, type SheetReader, type Tie, sideName } from '@bowls/domain/knockout';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-
 import { ChoiceField, TextField } from '../forms/fields';
 import { ScoreField } from '../forms/ScoreField';
 import { useIsWide } from '../theme';

@@ -14,6 +14,7 @@ import {
   sayPairing,
   sayPlayBy,
   sayResult,
+  sideName,
   tieTitle,
 } from '@bowls/domain/knockout';
 import { useAction } from '@/hooks/useAction';
@@ -36,7 +37,8 @@ import { ArrangementFields } from './arrangement';
 import { CompetitionGate, type Opened, competitionHref } from './CompetitionGate';
 import { ResultFields } from './ResultFields';
 import { clearingIfAgreed } from './saving';
-import { editOf, takesResult, tieForm, valuesOf } from './tieForm';
+import { editOf, looksMistyped, takesResult, tieForm, valuesOf } from './tieForm';
+import { useIsCramped } from './useIsCramped';
 
 export function TieEditorPage() {
   const { tieId } = useLocalSearchParams<{ tieId: string }>();
@@ -71,6 +73,7 @@ function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
   const leave = useLeaveGuard(Object.keys(useFormState({ control }).dirtyFields).length > 0);
   const { withVersion, isOvertaken } = useEditedVersion(tie.version, refetch);
   const wantsNext = useRef(false);
+  const isCramped = useIsCramped();
 
   const isDraft = competition.status === 'draft';
   const next = isDraft ? undefined : nextReadyTie(competition, tie);
@@ -88,7 +91,21 @@ function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
     leave(() => (wantsNext.current && next ? router.setParams({ tieId: next.id }) : goBack(parent)));
   }
 
-  const { submit, busy, problem } = useSubmit(form, (values) => send(editOf(tie, values)));
+  async function isMeant({ scoreA, scoreB }: TieEdit) {
+    const isNewScore = scoreA != null && scoreB != null && (scoreA !== tie.scoreA || scoreB !== tie.scoreB);
+    if (!isNewScore || !looksMistyped(form.getValues())) return true;
+    return confirm({
+      title: 'Is this score right?',
+      message: `${sideName(sheet, tie, 'A')} ${scoreA}, ${sideName(sheet, tie, 'B')} ${scoreB}.`,
+      action: 'Yes, save it',
+      cancel: 'Change it',
+    });
+  }
+
+  const { submit, busy, problem } = useSubmit(form, async (values) => {
+    const edit = editOf(tie, values);
+    if (await isMeant(edit)) await send(edit);
+  });
   const save = (thenNext: boolean) => () => {
     wantsNext.current = thenNext;
     return submit();
@@ -110,6 +127,9 @@ function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
   const whyNoResult = isDraft
     ? 'Results can be entered once the draw is published.'
     : (sayResult(sheet, tie) ?? 'The result can be entered once both sides are known.');
+  const saveAndNext = next && (
+    <Button grow kind="tinted" label="Save and next" onPress={save(true)} disabled={busy} />
+  );
 
   return (
     <Screen
@@ -120,7 +140,7 @@ function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
         <>
           <Banner message={problem} />
           <Row gap="sm" wrap>
-            {next && <Button grow kind="tinted" label="Save and next" onPress={save(true)} disabled={busy} />}
+            {!isCramped && saveAndNext}
             <Button grow label="Save" onPress={save(false)} busy={busy} />
           </Row>
         </>
@@ -137,6 +157,7 @@ function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
           <Text color="quiet">{whyNoResult}</Text>
         </Card>
       )}
+      {isCramped && saveAndNext}
       <Card>
         <ArrangementFields control={control} />
       </Card>

@@ -37,6 +37,12 @@ export const valuesOf = (tie: Tie): TieValues => ({
   venue: tie.venue ?? '',
 });
 
+const USUAL_MARGIN = 40;
+
+/** Digits that ran on into the wrong box leave a huge margin or a leading nought: 100–98 as 10 and 098. */
+export const looksMistyped = ({ scoreA, scoreB }: Pick<TieValues, 'scoreA' | 'scoreB'>) =>
+  Math.abs(Number(scoreA) - Number(scoreB)) > USUAL_MARGIN || /^0\d/.test(scoreB);
+
 export const takesResult = (tie: Tie) => tie.sideAId !== null && tie.sideBId !== null && !tie.isAutomatic;
 
 /** Two blank scores mean that the tie is not played yet. */
