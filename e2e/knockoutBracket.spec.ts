@@ -1,4 +1,4 @@
-import { DESKTOP } from '../tools/browser';
+import { DESKTOP, PHONE } from '../tools/browser';
 import { playTies, publishedCompetition } from '../tools/competitions';
 import { button } from './support/find';
 import { expectShown, roundTab, tieCard, typeScore } from './support/knockout';
@@ -48,6 +48,57 @@ test('the draw opens on the current round, and scrolling sideways goes a round a
   await page.mouse.wheel(-200, 0);
   await expect(roundTab(page, 'Quarter-finals')).toHaveAttribute('aria-selected', 'true');
   await expect(tieCard(page, 9)).toBeInViewport(WHOLE);
+});
+
+for (const [where, viewport, textSize] of [
+  ['on a phone', PHONE, 16],
+  ['on a phone at double text size', PHONE, 32],
+  ['on a desktop', DESKTOP, 16],
+]) {
+  test(`${where}, names and dates are shown in full and no card covers another`, async ({
+    setting,
+    open,
+  }) => {
+    const four =
+      'Siân Llewellyn-Davies, Margaret Featherstonehaugh, Ŵyn O’Callaghan & Christopher Wiśniewski';
+    const { id } = await publishedCompetition(setting, [
+      'Al',
+      'Bo',
+      four,
+      'WILLIAM MACMAHON & EMMA WOODWARD',
+      'Cy',
+      'Di',
+    ]);
+    await playTies(setting.admin, id, 1);
+    await setting.admin.put(`/competitions/${id}/rounds/1`, {
+      date: '2099-09-23',
+      time: '10:30',
+      venue: 'Top green, rink 3',
+    });
+    const page = await open(setting.bowler, '/', { viewport });
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: textSize } });
+    await page.getByRole('button', { name: 'Club Singles' }).click();
+    await expect(tieCard(page, 3)).toContainText('10.30am');
+
+    const faults = () =>
+      page.getByRole('button', { name: /^Tie \d/ }).evaluateAll((cards) => {
+        const texts = cards.flatMap((card) => [...card.querySelectorAll('[dir]')]);
+        const isCut = (text) =>
+          text.scrollHeight > text.clientHeight + 4 || text.scrollWidth > text.clientWidth;
+        const boxes = cards.map((card) => card.getBoundingClientRect());
+        const covers = (box, index) =>
+          boxes.slice(0, index).some(({ x, bottom }) => x === box.x && bottom > box.top);
+        return [...texts.filter(isCut).map((text) => text.textContent), ...boxes.filter(covers)];
+      });
+    await expect.poll(faults).toEqual([]);
+  });
+}
+
+test('the four rounds of 13 entrants all have their tabs in view on a phone', async ({ setting, open }) => {
+  const { id } = await publishedCompetition(setting, 13);
+  const page = await open(setting.bowler, `/competitions/${id}`);
+  for (const name of ['Preliminary round', 'Final']) await expect(roundTab(page, name)).toBeInViewport(WHOLE);
 });
 
 test('a desktop shows every round side by side', async ({ setting, open }) => {

@@ -8,11 +8,19 @@ const LAST_STAGES = ['final', 'semi-final', 'quarter-final'];
 export const stageName = (round: number, finalRound: number) =>
   round === 0 ? 'preliminary round' : (LAST_STAGES[finalRound - round] ?? `round ${round}`);
 
-/** "Round 2", "Semi-finals", or both where round 1 is one of the last three. */
-export function roundName(round: number, finalRound: number) {
+/** Round 1 has a second name where it is also one of the last three. */
+export function roundNames(round: number, finalRound: number) {
   const stage = stageName(round, finalRound);
   const name = stage.endsWith('-final') ? `${stage}s` : stage;
-  return round === 1 && LAST_STAGES.includes(stage) ? `Round 1 (${name})` : capitalised(name);
+  return round === 1 && LAST_STAGES.includes(stage)
+    ? { name: 'Round 1', also: name }
+    : { name: capitalised(name) };
+}
+
+/** "Round 2", "Semi-finals", "Round 1 (semi-finals)" */
+export function roundName(round: number, finalRound: number) {
+  const { name, also } = roundNames(round, finalRound);
+  return also ? `${name} (${also})` : name;
 }
 
 /** "Club Singles, semi-final" */

@@ -49,9 +49,7 @@ export function Champion({ competition: { status, ties, entrants } }: { competit
         <Text variant="smallStrong" color="warning">
           {champion ? 'Champion' : 'The final was scratched'}
         </Text>
-        <Text variant="heading" numberOfLines={3}>
-          {champion?.label ?? 'No champion'}
-        </Text>
+        <Text variant="heading">{champion?.label ?? 'No champion'}</Text>
       </Column>
     </Row>
   );

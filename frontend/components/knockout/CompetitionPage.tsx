@@ -7,7 +7,6 @@ import { Button, IconButton } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Freshness, type Loading } from '../common/Loaded';
 import { Sheet } from '../common/Sheet';
-
 import { ItemGate } from '../shell/ItemGate';
 import { Screen } from '../shell/Screen';
 import { AboutDraw, Champion } from './AboutDraw';
@@ -89,7 +88,7 @@ function CompetitionScreen({
       }
     >
       <Freshness query={query} />
-      <Champion competition={competition} />
+      {!isCramped && <Champion competition={competition} />}
       {draw ? (
         <Bracket
           key={draw.drawnAt}
@@ -112,7 +111,12 @@ function CompetitionScreen({
               />
             )
           }
-          below={(showsByes) => <AboutDraw competition={competition} showsByes={showsByes} />}
+          below={(showsByes) => (
+            <>
+              {isCramped && <Champion competition={competition} />}
+              <AboutDraw competition={competition} showsByes={showsByes} />
+            </>
+          )}
         />
       ) : (
         <EmptyState

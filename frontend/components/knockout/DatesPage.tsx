@@ -9,7 +9,6 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { goBack } from '@/lib/navigation';
 import { toast } from '@/store/toasts';
-
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Sheet } from '../common/Sheet';
@@ -52,7 +51,6 @@ function Dates({ competition, refetch }: Opened) {
 
   async function arrange(arrangement: object) {
     await write('put', `/rounds/${arranging}`, arrangement);
-
     setArranging(undefined);
     toast.good("The round's ties are arranged");
   }

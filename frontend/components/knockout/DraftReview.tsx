@@ -53,7 +53,7 @@ export function DraftReview({ competition: { id, entrants, ties, version }, draw
         )}
         <Button
           grow
-          label="Save and publish"
+          label={isCramped ? 'Publish' : 'Save and publish'}
           onPress={publish.run}
           busy={publish.busy}
           disabled={redraw.busy}

@@ -4,7 +4,6 @@ import { entrantEdit, readSheet, sayStanding } from '@bowls/domain/knockout';
 import { useEditedVersion } from '@/hooks/useEditedVersion';
 import { useSubmit } from '@/hooks/useSubmit';
 import { toast } from '@/store/toasts';
-
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../forms/fields';
 import { SubmitBar } from '../forms/SubmitBar';

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-
 import type { Competition } from '@bowls/domain/knockout';
 import { api } from '@/services/api';
 import { refusedAs } from '@/services/failure';

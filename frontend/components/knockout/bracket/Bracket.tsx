@@ -36,7 +36,7 @@ interface Props {
   marked: Tie | undefined;
   onOpen: (tie: Tie) => void;
   onRefresh: () => Promise<unknown>;
-  /** A button beside the round tabs. */
+  /** A button to keep in view above the draw. */
   action: ReactNode;
   /** Goes under the draw, and is told whether the opening round is in view. */
   below: (showsOpeningRound: boolean) => ReactNode;
@@ -48,15 +48,14 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
   const sheet = readSheet(competition);
   const rounds = roundsOf(competition.ties);
   const path = pathOf(competition, entrantId);
-  const longestName = Math.max(...competition.entrants.map(({ label }) => label.length));
 
   const wayInto = (round: number): Place =>
     path.find((tie) => tie.round === round && !tie.isBye) ??
     competition.ties.find((tie) => tie.round === round && !isDecided(tie)) ?? { round, slot: 0 };
 
   const start = marked ?? wayInto(currentTie(competition)?.round ?? 0);
-  const { downRef, acrossRef, ...view } = useBracketView(rounds, longestName, start);
-  const { grid, layout, lead, show, onSwipe } = view;
+  const { downRef, acrossRef, ...view } = useBracketView(competition, sheet, rounds, start);
+  const { grid, faceOf, layout, lead, show, onSwipe } = view;
   const { column } = grid;
   const refreshControl = useRefreshControl(onRefresh);
   const isCramped = useIsCramped();
@@ -72,7 +71,12 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
     if (now !== undefined && now !== before) scheduleOnRN(onSwipe, now);
   });
 
-  const headingStrip = (
+  // With one round in view its tab names it, and the tabs need the whole width.
+  const alone = grid.across === 1 ? rounds[lead] : undefined;
+  const actsInHeading = alone !== undefined && !isCramped;
+  const headingStrip = alone ? (
+    <RoundHeading competition={competition} {...alone} isInView isAlone action={actsInHeading && action} />
+  ) : (
     <View style={styles.clip}>
       <Animated.View style={[styles.headings, { width: view.sheetWidth }, headings]}>
         {rounds.map(({ round, ties }, index) => (
@@ -90,7 +94,7 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
   return (
     <>
       <RoundTabs
-        action={action}
+        action={!actsInHeading && action}
         rounds={rounds}
         chosen={view.round}
         onChoose={(round) => show(wayInto(round))}
@@ -124,7 +128,7 @@ export function Bracket({ competition, entrantId, marked, onOpen, onRefresh, act
             <View key={round} style={{ width: column, height: layout.height }}>
               {index >= lead && index <= lead + grid.across + 1 && (
                 <RoundColumn
-                  {...{ competition, sheet, ties, index, grid, layout, path, entrantId, onOpen }}
+                  {...{ competition, sheet, ties, index, grid, faceOf, layout, path, entrantId, onOpen }}
                   from={view.from}
                   to={view.to}
                   markedId={marked?.id}

@@ -1,22 +1,18 @@
 import { Fragment } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { clubClock } from '@bowls/domain/common';
 import {
   type Competition,
   SIDES,
   type SheetReader,
   type Tie,
   gameOf,
-  hasWithdrawn,
-  isDecided,
-  isPast,
   placeBefore,
   sayPairing,
   sayResult,
-  sideName,
 } from '@bowls/domain/knockout';
 import { Elbow } from './Elbow';
+import type { Face } from './face';
 import { GUTTER, type Grid, type Layout, isDrawn } from './layout';
 import { TieCard } from './TieCard';
 import { type Departure, MOVE_MS } from './useBracketView';
@@ -28,6 +24,7 @@ interface Props {
   index: number;
   grid: Grid;
   layout: Layout;
+  faceOf: (tie: Tie) => Face;
   from: number;
   to: number;
   path: Tie[];
@@ -48,10 +45,6 @@ const LINES_ARRIVING = arriving({ opacity: 0 });
 /** One round's cards between `from` and `to`, and the lines that lead into them. */
 export function RoundColumn(props: Props) {
   const { competition, sheet, ties, index, grid, layout, from, to, path, entrantId, departure } = props;
-  const isLate = isPast(
-    competition.playBy[ties[0]?.round ?? 0],
-    clubClock(new Date(), competition.timeZone).date,
-  );
   const middleOf = ({ slot }: Tie, column = index) => layout.middles[column]?.[slot];
 
   const branches = ties.flatMap((tie) => {
@@ -91,20 +84,16 @@ export function RoundColumn(props: Props) {
         ))}
       </Animated.View>
       {branches.map(({ tie, y }) => {
-        const height = tie.isBye ? grid.bye : grid.card;
+        const face = props.faceOf(tie);
+        const { height } = face;
         return (
           <Animated.View key={tie.id} style={[styles.card, { top: y - height / 2, height }, glide(tie, y)]}>
             <TieCard
+              {...face}
               tie={tie}
-              grid={grid}
-              nameA={sideName(sheet, tie, 'A')}
-              nameB={sideName(sheet, tie, 'B')}
+              isNarrow={grid.isNarrow}
               spoken={sayResult(sheet, tie) ?? sayPairing(sheet, tie)}
               game={gameOf(competition, sheet, tie)}
-              isOverdue={isLate && !isDecided(tie)}
-              hasWithdrawal={SIDES.some((side) =>
-                hasWithdrawn(sheet.entrant(tie[`side${side}Id`]), tie.round),
-              )}
               isRinged={tie.id === props.markedId}
               litId={path.includes(tie) ? entrantId : undefined}
               onOpen={props.onOpen}

@@ -1,6 +1,14 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { counted } from '@bowls/domain/common';
-import { type Competition, roundAsText, roundName, sayPlayBy, sayProgress } from '@bowls/domain/knockout';
+import { capitalised, counted } from '@bowls/domain/common';
+import {
+  type Competition,
+  roundAsText,
+  roundName,
+  roundNames,
+  sayPlayBy,
+  sayProgress,
+} from '@bowls/domain/knockout';
 import { useAction } from '@/hooks/useAction';
 import { shareText } from '@/lib/share';
 import { IconButton } from '../../common/Button';
@@ -11,33 +19,45 @@ import { GUTTER, type Round } from './layout';
 
 interface Props extends Round {
   competition: Competition;
-  width: number;
+  width?: number;
   isInView: boolean;
+  /** The only round in view, which its tab has named already. */
+  isAlone?: boolean;
+  action?: ReactNode;
 }
 
-export function RoundHeading({ competition, round, ties, width, isInView }: Props) {
+export function RoundHeading({ competition, round, ties, width, isInView, isAlone, action }: Props) {
   const styles = useStyles();
   const share = useAction(() => shareText(roundAsText(competition, round)));
-  const name = roundName(round, competition.ties.at(-1)?.round ?? round);
+  const finalRound = competition.ties.at(-1)?.round ?? round;
+  const name = roundName(round, finalRound);
   const byes = ties.filter(({ isBye }) => isBye).length;
   const played = ties.filter(({ outcome }) => outcome !== null).length;
   const games = ties.length - byes;
   const size = counted(games, 'tie') + (byes ? `, ${counted(byes, 'bye')}` : '');
   const progress = played > 0 ? sayProgress(played, games) : size;
+  const playBy = played < games ? sayPlayBy(competition.playBy[round]) : null;
+  const { also } = roundNames(round, finalRound);
+  const [first, ...rest] = isAlone
+    ? [playBy, also && capitalised(also), progress].filter(Boolean)
+    : [name, playBy ?? progress];
 
   return (
-    <View style={[styles.heading, { width }]} aria-hidden={!isInView}>
+    <View style={[styles.heading, isAlone ? styles.alone : { width }]} aria-hidden={!isInView}>
       <Column gap="none" grow>
         <Text variant="label" level={2}>
-          {name}
+          {first}
         </Text>
-        <Text variant="small" color="quiet">
-          {(played < games && sayPlayBy(competition.playBy[round])) || progress}
-        </Text>
+        {rest.length > 0 && (
+          <Text variant="small" color="quiet">
+            {rest.join(' · ')}
+          </Text>
+        )}
       </Column>
       <View style={styles.share}>
         {isInView && <IconButton icon="share" color="green" label={`Share ${name}`} onPress={share.run} />}
       </View>
+      {action}
     </View>
   );
 }
@@ -51,5 +71,6 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  alone: { paddingRight: space.xs },
   share: { width: TARGET, height: TARGET },
 }));

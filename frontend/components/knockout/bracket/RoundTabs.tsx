@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { isDecided, roundName } from '@bowls/domain/knockout';
+import { isDecided, roundName, roundNames } from '@bowls/domain/knockout';
 import { Icon } from '../../common/Icon';
 import { Tappable } from '../../common/Tappable';
 import { Text } from '../../common/Text';
+import { BAND_TEXT_GROWTH } from '../../shell/Band';
 import { space, themed } from '../../theme';
 import type { Round } from './layout';
 
@@ -21,7 +22,7 @@ export function RoundTabs({ rounds, chosen, action, onChoose }: Props) {
   const finalRound = rounds.at(-1)?.round ?? chosen;
 
   // Part of the tab before stays in view, to show that there is one.
-  const left = Math.max(0, (lefts[chosen] ?? 0) - space.xxl);
+  const left = Math.max(0, (lefts[chosen] ?? 0) - 2 * space.xxl);
   useEffect(() => strip.current?.scrollTo({ x: left, animated: false }), [left]);
 
   return (
@@ -30,12 +31,11 @@ export function RoundTabs({ rounds, chosen, action, onChoose }: Props) {
         <View role="tablist" aria-label="Rounds" style={styles.tabs}>
           {rounds.map(({ round, ties }) => {
             const isChosen = round === chosen;
-            const name = roundName(round, finalRound);
             return (
               <Tappable
                 key={round}
                 role="tab"
-                aria-label={name}
+                aria-label={roundName(round, finalRound)}
                 aria-selected={isChosen}
                 onPress={() => onChoose(round)}
                 onLayout={({ nativeEvent: { layout } }) =>
@@ -46,15 +46,19 @@ export function RoundTabs({ rounds, chosen, action, onChoose }: Props) {
                 {ties.every(isDecided) && (
                   <Icon name="check" color={isChosen ? 'green' : 'quiet'} size={18} />
                 )}
-                <Text variant="label" color={isChosen ? 'green' : 'quiet'}>
-                  {name}
+                <Text
+                  variant="label"
+                  color={isChosen ? 'green' : 'quiet'}
+                  maxFontSizeMultiplier={BAND_TEXT_GROWTH}
+                >
+                  {round === 0 ? 'Prelim' : roundNames(round, finalRound).name}
                 </Text>
               </Tappable>
             );
           })}
         </View>
       </ScrollView>
-      <View style={styles.action}>{action}</View>
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }

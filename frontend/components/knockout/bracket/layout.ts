@@ -1,5 +1,5 @@
 import type { Tie } from '@bowls/domain/knockout';
-import { TARGET, space } from '../../theme';
+import { space } from '../../theme';
 
 export interface Round {
   round: number;
@@ -8,34 +8,20 @@ export interface Round {
 
 /** At the left of each round, for the lines that lead into it. */
 export const GUTTER = space.xl;
-const GAP = space.md;
+export const GAP = space.md;
 /** How much of the next round shows, to say that there is more to the right. */
 const PEEK = 64;
-/** A card's padding, tick and score. */
-const BESIDE_NAME = 76;
+const ROOMY_COLUMN = 240;
 
-/** Every card is the same size, which lets a draw of any length be laid out without measuring it. */
-export function gridFor(width: number, rounds: number, textScale: number, longestName: number) {
+/** How many rounds stand side by side, and how wide each is. */
+export function gridFor(width: number, rounds: number, textScale: number) {
   const fitsWhole = width >= 600 && rounds * 200 * textScale <= width - GUTTER;
-  const across = fitsWhole ? rounds : Math.min(rounds, Math.floor((width - PEEK) / (240 * textScale)) || 1);
-  const spare = across < rounds ? PEEK : GUTTER;
+  const roomy = Math.floor((width - PEEK) / (ROOMY_COLUMN * textScale));
+  const across = fitsWhole ? rounds : Math.min(rounds, roomy || 1);
+  // Where even one round is squeezed, only the lines to the next are left in view.
+  const spare = across < rounds && roomy > 0 ? PEEK : GUTTER;
   const column = Math.floor(Math.min(400 * textScale, (width - spare) / across));
-  const lettersALine = (column - GUTTER - BESIDE_NAME) / (8.2 * textScale);
-  const nameLines = Math.min(3, Math.ceil(longestName / lettersALine));
-  const side = Math.max(12 + 24 * textScale, 6 + nameLines * 20 * textScale);
-  const dateLines = column - GUTTER - TARGET < 140 * textScale ? 2 : 1;
-  const card = 2 * side + Math.max(TARGET, 6 + (1 + dateLines) * 20 * textScale) + 2;
-  return {
-    across,
-    column,
-    lettersALine,
-    nameLines,
-    dateLines,
-    side,
-    card,
-    pitch: card + GAP,
-    bye: (card - GAP) / 2,
-  };
+  return { across, column, textScale, isNarrow: column - GUTTER < ROOMY_COLUMN * textScale };
 }
 
 export type Grid = ReturnType<typeof gridFor>;
@@ -47,16 +33,24 @@ export const isDrawn = (tie: Tie) => !(tie.isBye && tie.round === 0);
  * The height of each tie's middle, by column and slot. The leading column is packed tight and later ties
  * sit between their feeders, so that no round opens on empty space. A tie that is not shown has none.
  */
-export function layOut(rounds: Round[], lead: number, { pitch, across }: Grid) {
+export function layOut(rounds: Round[], lead: number, { across }: Grid, heightOf: (tie: Tie) => number) {
   const leading = rounds[lead]?.ties ?? [];
+  const pitchOf = (tie: Tie | undefined) => (tie && isDrawn(tie) ? heightOf(tie) + GAP : 0);
+
+  /** Beside a bye, a tie may have to make room for a taller one that it feeds. */
+  function roomFor(tie: Tie) {
+    const twin = leading[tie.slot ^ 1];
+    if (!twin?.isBye) return pitchOf(tie);
+    const fed = pitchOf(rounds[lead + 1]?.ties[tie.slot >> 1]);
+    if (tie.isBye) return across > 1 || isDrawn(tie) ? Math.max(pitchOf(tie), fed / 2) : 0;
+    return Math.max(pitchOf(tie), fed - pitchOf(twin));
+  }
+
   let height = GAP / 2;
   let column = leading.map((tie) => {
-    // Where the next round is in view, two unlisted byes must still make room for the tie that they feed.
-    const needsRoom = isDrawn(tie) || (across > 1 && leading[tie.slot ^ 1]?.isBye);
-    if (!needsRoom) return undefined;
-    const room = tie.isBye ? pitch / 2 : pitch;
+    const room = roomFor(tie);
     height += room;
-    return height - room / 2;
+    return room > 0 ? height - room / 2 : undefined;
   });
 
   const middles = rounds.map(({ ties }, index) => {

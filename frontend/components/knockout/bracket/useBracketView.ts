@@ -1,15 +1,19 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, type ScrollView, useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
-import type { Place } from '@bowls/domain/knockout';
+import { type Competition, type Place, type SheetReader } from '@bowls/domain/knockout';
 import { useTextScale } from '../../theme';
-import { type Layout, type Round, gridFor, layOut } from './layout';
+import { facesOf } from './face';
+import { GAP, type Layout, type Round, gridFor, layOut } from './layout';
 
 export const MOVE_MS = 260;
+const SLIDE = 132;
+/** About two cards. */
+const STEP = 264;
 
-/** Which tie the view was last brought to. After a swipe, `y` holds it at the height where it already was. */
+/** Which tie the view was last brought to. A swipe keeps its tie at the top of the screen. */
 interface Anchor extends Place {
-  y?: number;
+  isSwipe?: boolean;
 }
 
 /** The view before a move, for the cards to glide from. */
@@ -19,7 +23,7 @@ export interface Departure {
 }
 
 /** Which round leads, how far down the sheet is, and so which part of it needs drawing. */
-export function useBracketView(rounds: Round[], longestName: number, start: Place) {
+export function useBracketView(competition: Competition, sheet: SheetReader, rounds: Round[], start: Place) {
   const window = useWindowDimensions();
   const [{ width, height }, setSize] = useState({ width: window.width, height: window.height });
   const [anchor, setAnchor] = useState<Anchor>(start);
@@ -32,20 +36,18 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
   const leadNow = useRef(0);
 
   const firstRound = rounds[0]?.round ?? 0;
-  const grid = gridFor(width, rounds.length, useTextScale(), longestName);
+  const grid = gridFor(width, rounds.length, useTextScale());
+  const faceOf = facesOf(competition, sheet, grid);
   const lastLead = rounds.length - grid.across;
   const lead = Math.min(anchor.round - firstRound, lastLead);
-  const layout = layOut(rounds, lead, grid);
+  const layout = layOut(rounds, lead, grid, (tie) => faceOf(tie).height);
 
   const column = layout.middles[anchor.round - firstRound] ?? [];
   const middle = column.slice(anchor.slot).find((y) => y !== undefined) ?? layout.height;
-  const isNearTop = middle + grid.pitch < height;
-  const wanted =
-    anchor.y === undefined
-      ? isNearTop
-        ? 0
-        : middle - Math.max(height / 3, grid.pitch / 2)
-      : middle - anchor.y;
+  const anchored = sheet.tieAt(anchor);
+  const reach = (anchored ? faceOf(anchored).height : 0) / 2 + GAP;
+  const isNearTop = middle + reach < height;
+  const wanted = anchor.isSwipe ? middle - reach : isNearTop ? 0 : middle - Math.max(height / 3, reach);
   const top = Math.max(0, Math.min(wanted, layout.height - height));
   const left = lead * grid.column;
 
@@ -58,7 +60,7 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
     downRef.current?.scrollTo({ y: restsDown, animated: false });
   }, [anchor, restsDown]);
 
-  const restsAt = anchor.y === undefined ? left : undefined;
+  const restsAt = anchor.isSwipe ? undefined : left;
   useLayoutEffect(() => {
     leadNow.current = lead;
     if (restsAt !== undefined) acrossRef.current?.scrollTo({ x: restsAt, animated: false });
@@ -74,15 +76,16 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
     setAnchor(to);
   }
 
-  const step = grid.pitch * 2;
+  const step = STEP * grid.textScale;
   const y = hasScrolled ? scrolled.y : top;
-  const slide = previous && restsAt !== undefined ? Math.sign(left - previous.x) * grid.pitch : 0;
+  const slide = previous && restsAt !== undefined ? Math.sign(left - previous.x) * SLIDE : 0;
   const departure = previous && { layout: previous.layout, shift: { x: slide, y: top - previous.y } };
 
   return {
     downRef,
     acrossRef,
     grid,
+    faceOf,
     layout,
     lead,
     departure,
@@ -121,7 +124,7 @@ export function useBracketView(rounds: Round[], longestName: number, start: Plac
       moveTo({
         round: firstRound + next,
         slot: Math.floor(inView * 2 ** (lead - next)),
-        y: grid.pitch / 2 + 6,
+        isSwipe: true,
       });
     },
   };
