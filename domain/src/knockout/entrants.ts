@@ -105,8 +105,11 @@ export function editEntrant(before: Knockout, id: string, edit: EntrantEdit, cha
   if (!tie || (withdrawn && isDecided(tie))) throw conflict('out', `${old.label} has no tie left to play.`);
   const entrants = withEntrant(withdrawn ? tie.round : null);
   const { ties, cleared } = carryForward({ entrants, ties: before.ties }, tie);
+  const sheet = readSheet({ entrants, ties });
+  const opponent = sheet.entrant(sheet.tieAt(tie)?.winnerId ?? null);
+  const walkover = opponent ? `, so ${opponent.label} has a walkover` : '';
   history.push(
-    { summary: `${label} ${withdrawn ? 'has withdrawn' : 'is back in the draw'}` },
+    { summary: `${label} ${withdrawn ? `has withdrawn${walkover}` : 'is back in the draw'}` },
     ...clearingOf(readSheet(before), cleared, edit.confirmClear),
   );
   return { knockout: { ...before, entrants, ties }, history };
