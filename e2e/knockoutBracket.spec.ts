@@ -78,7 +78,7 @@ for (const [where, viewport, textSize] of [
     const page = await open(setting.bowler, '/', { viewport });
     const browser = await page.context().newCDPSession(page);
     await browser.send('Page.setFontSizes', { fontSizes: { standard: textSize } });
-    await page.getByRole('button', { name: 'Club Singles' }).click();
+    await page.goto(`${setting.bowler.url}/competitions/${id}`);
     await expect(tieCard(page, 3)).toContainText('10.30am');
 
     const faults = () =>

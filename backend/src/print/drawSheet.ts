@@ -80,7 +80,7 @@ function printName(
   pdf.font(isBold ? 'strong' : 'body').fillColor(INK.text);
   const needed = () => pdf.fontSize(size).heightOfString(name, box);
   const words = name.split(/[ -]/);
-  const breaksWord = () => words.some((word) => pdf.widthOfString(word) > box.width);
+  const breaksWord = () => words.some((word) => pdf.widthOfString(`${word} `) > box.width);
   while ((needed() > room || breaksWord()) && size > SMALLEST_TYPE) size -= 0.5;
   const height = Math.min(needed(), room);
   pdf.text(name, x + 4, y - height - 2, { ...box, height: height + 2, ellipsis: true });
@@ -118,7 +118,7 @@ function printPart(pdf: Pdf, top: number, competition: Competition, sheet: Sheet
     y: start + ((row + 0.5) * 2 ** column + 0.4) * spacing,
     width: width * (shares[column] ?? 1),
     type: Math.min(13, width / 11),
-    room: Math.min(column > 1 ? 56 : 44, spacing * 2 ** column - (column > 0 || part.sourceOf ? 22 : 3)),
+    room: Math.min(44, spacing * 2 ** column - (column > 0 || part.sourceOf ? 22 : 3)),
   });
 
   pdf.lineWidth(0.75).rect(PAGE.left, top, PAGE.width, 30).fill(INK.tint);

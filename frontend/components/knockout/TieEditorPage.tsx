@@ -96,7 +96,8 @@ function TieEditor({ competition, refetch, tie }: Opened & { tie: Tie }) {
     if (!isNewScore || !looksMistyped(form.getValues())) return true;
     return confirm({
       title: 'Is this score right?',
-      message: `${sideName(sheet, tie, 'A')} ${scoreA}, ${sideName(sheet, tie, 'B')} ${scoreB}.`,
+      message: 'Check that each figure is against the right name.',
+      lines: [`${sideName(sheet, tie, 'A')}: ${scoreA}`, `${sideName(sheet, tie, 'B')}: ${scoreB}`],
       action: 'Yes, save it',
       cancel: 'Change it',
     });

@@ -41,7 +41,7 @@ const USUAL_MARGIN = 40;
 
 /** Digits that ran on into the wrong box leave a huge margin or a leading nought: 100–98 as 10 and 098. */
 export const looksMistyped = ({ scoreA, scoreB }: Pick<TieValues, 'scoreA' | 'scoreB'>) =>
-  Math.abs(Number(scoreA) - Number(scoreB)) > USUAL_MARGIN || /^0\d/.test(scoreB);
+  Math.abs(Number(scoreA) - Number(scoreB)) > USUAL_MARGIN || /^0\d\d/.test(scoreB);
 
 export const takesResult = (tie: Tie) => tie.sideAId !== null && tie.sideBId !== null && !tie.isAutomatic;
 
