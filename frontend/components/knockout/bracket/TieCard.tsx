@@ -36,7 +36,7 @@ export const TieCard = memo(function TieCard(props: Props) {
   const isArranged = tie.date !== null && tie.outcome === null;
   return (
     <>
-      <Tappable aria-label={`${title}: ${spoken}. ${state}`.trim()} onPress={() => onOpen(tie)} style={look}>
+      <Tappable aria-label={`${title}: ${spoken}. ${state}`} onPress={() => onOpen(tie)} style={look}>
         <SideLine {...props} side="A" />
         <SideLine {...props} side="B" />
         <View style={[styles.foot, isOverdue && styles.overdue, game && styles.besideButton]}>
@@ -47,15 +47,14 @@ export const TieCard = memo(function TieCard(props: Props) {
           >
             {title}
           </Text>
-          {state !== '' && (
-            <Text
-              variant={isArranged ? 'smallStrong' : 'small'}
-              color={isArranged ? 'text' : 'quiet'}
-              numberOfLines={props.stateLines}
-            >
-              {state}
-            </Text>
-          )}
+
+          <Text
+            variant={isArranged ? 'smallStrong' : 'small'}
+            color={isArranged ? 'text' : 'quiet'}
+            numberOfLines={props.stateLines}
+          >
+            {state}
+          </Text>
         </View>
       </Tappable>
       {game && (

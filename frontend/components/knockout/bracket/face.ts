@@ -18,6 +18,7 @@ import { GUTTER, type Grid } from './layout';
 export const BESIDE_BUTTON = TARGET - space.sm;
 const BORDERS = 2;
 const TICK = 26;
+const DIGIT = 11;
 const SMALL = { size: 14, line: 20 };
 const BODY = { size: 16, line: 24 };
 
@@ -36,9 +37,9 @@ function linesOf(text: string, ems: number) {
   return lines;
 }
 
-/** When a tie is to be played, or how it ended where its score does not say. */
+/** When a tie is to be played, or how it ended. Never blank, so that a result seldom moves the cards below. */
 function sayState(sheet: SheetReader, tie: Tie) {
-  if (tie.outcome) return sayManner(tie) ?? '';
+  if (tie.outcome) return sayManner(tie) ?? 'Played';
   const isConceded = SIDES.some((side) => hasWithdrawn(sheet.entrant(tie[`side${side}Id`]), tie.round));
   if (isConceded) return 'Walkover to come';
   if (tie.date) return sayWhen(tie.date, tie.time);
@@ -55,7 +56,8 @@ export function facesOf(competition: Competition, sheet: SheetReader, grid: Grid
 
   return (tie: Tie) => {
     const type = isNarrow ? SMALL : BODY;
-    const nameWidth = inside - (isDecided(tie) ? TICK + 22 * textScale : 0);
+    const digits = Math.max(tie.scoreA ?? 0, tie.scoreB ?? 0) > 99 ? 3 : 2;
+    const nameWidth = inside - (isDecided(tie) ? TICK + digits * DIGIT * textScale : 0);
     const [nameA, nameB] = [sideName(sheet, tie, 'A'), sideName(sheet, tie, 'B')];
     const [linesA, linesB] = [linesIn(nameA, nameWidth, type), linesIn(nameB, nameWidth, type)];
     const sideHeight = (lines: number) => Math.max(36, space.sm + lines * type.line * textScale);
