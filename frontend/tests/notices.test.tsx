@@ -37,7 +37,9 @@ async function closeApp() {
 }
 
 const shownBodies = () => centre.shown.map(({ content }) => content.body);
-const toastsOf = () => screen.queryAllByText(/ beat /).map(({ props }) => props.children);
+// A score is drawn with a word joiner, which keeps it on one line.
+const toastsOf = () =>
+  screen.queryAllByText(/ beat /).map(({ props }) => props.children.replace('\u2060', ''));
 const isRead = async (member) => (await member.get('/notifications')).items[0].read;
 
 test('the system asks only after the app has said why, and a yes starts the background task', async () => {
@@ -60,7 +62,7 @@ test('a no shows the banner, the app still tells of results, and a yes in Settin
   await tap('Allow notifications');
   await screen.findByText(/^Notifications are blocked/);
   await score(1);
-  await screen.findByText('Ann beat Bob 21–18');
+  await screen.findByText('Ann beat Bob 21–\u206018');
 
   await tap('Open settings');
   expect(openSettings).toHaveBeenCalled();
