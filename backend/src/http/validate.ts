@@ -21,10 +21,11 @@ function messageFor(issue: z.core.$ZodIssue) {
 }
 
 function refusalFor(issues: z.core.$ZodIssue[]) {
+  const [message = ''] = issues.slice(0, 1).map(messageFor);
   // Backwards, so that a field with two faults keeps its first.
   const faults = issues.slice(0, MOST_FIELDS_NAMED).toReversed();
   const fields = Object.fromEntries(faults.map((issue) => [fieldOf(issue), issue.message]));
-  return new Refusal('rule', 'invalid', messageFor(issues[0]!), { fields });
+  return new Refusal('rule', 'invalid', message, { fields });
 }
 
 export const validate: FastifySchemaCompiler<z.ZodType> =
