@@ -38,6 +38,9 @@ test('creating a club makes its creator the admin, and typing is not lost withou
   await page.getByLabel('Name', { exact: true }).fill('Hilltop BC');
   await button(page, 'Back').click();
   await button(page, 'Stay').click();
+  await page.evaluate(() => history.back());
+  await button(page, 'Stay').click();
+  await expect(page).toHaveURL(/\/clubs\/new$/);
   await button(page, 'Create club').click();
   await expect(button(page, 'Hilltop BC, switch club')).toBeVisible();
   await button(page, 'Settings').click();

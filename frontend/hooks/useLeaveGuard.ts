@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { confirm } from '@/store/confirm';
@@ -6,6 +7,7 @@ import { confirm } from '@/store/confirm';
 /** Asks before unsaved typing is left behind. After saving, navigate inside the returned function. */
 export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
+  const path = usePathname();
   const saved = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
@@ -13,6 +15,8 @@ export function useLeaveGuard(unsaved: boolean) {
     const mayLeave =
       saved.current || (await confirm({ ...question, action: 'Leave', cancel: 'Stay', danger: true }));
     if (mayLeave) navigation.dispatch(data.action);
+    // A browser's own Back has already changed the address.
+    else if (Platform.OS === 'web' && location.pathname !== path) history.forward();
   });
 
   useEffect(() => {

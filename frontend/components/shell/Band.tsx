@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View, type ViewProps } from 'react-native';
 import { radius, themed, useColors } from '../theme';
 
-/** The band does not scroll, so its words grow only this much with the text size and leave room for the page. */
+/** The band and the toasts over it do not scroll, so their words grow only this much with the text size. */
 export const BAND_TEXT_GROWTH = 1.35;
 
 /** The green ground, with two faint circles, of headers and of the sign-in panel. */

@@ -9,6 +9,7 @@ import { Column, Row } from '../common/layout';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 import { TARGET, TONES, radius, shadow, space, themed, useColors } from '../theme';
+import { BAND_TEXT_GROWTH } from './Band';
 
 export function Toasts() {
   const styles = useStyles();
@@ -43,8 +44,14 @@ function ToastCard({ id, tone, title, message, link, onOpen }: Toast) {
 
   const words = (
     <Column gap="none" style={styles.words}>
-      {title ? <Text variant="strong">{title}</Text> : null}
-      <Text numberOfLines={5}>{message}</Text>
+      {title ? (
+        <Text variant="strong" maxFontSizeMultiplier={BAND_TEXT_GROWTH}>
+          {title}
+        </Text>
+      ) : null}
+      <Text numberOfLines={8} maxFontSizeMultiplier={BAND_TEXT_GROWTH}>
+        {message}
+      </Text>
     </Column>
   );
   return (
