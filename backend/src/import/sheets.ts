@@ -53,7 +53,9 @@ function sheetOf(name: string, grid: string[][], linesIn: (cells: string[]) => n
 }
 
 function textSheet(bytes: Buffer) {
-  const text = legacyHookDecode(bytes, chardet.detect(bytes, DETECTION).encoding ?? undefined)
+  // With no blank line before it, a title such as "BMX League" has the signature of a picture.
+  const { encoding } = chardet.detect(Buffer.concat([Buffer.from('\n\n'), bytes]), DETECTION);
+  const text = legacyHookDecode(bytes, encoding ?? undefined)
     .replace(/\r\n?/g, '\n')
     .replace(PASTED_DITTO, '”');
   const parse = (delimiter: string, preview = 0) => Papa.parse<string[]>(text, { delimiter, preview }).data;

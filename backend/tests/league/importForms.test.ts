@@ -47,6 +47,7 @@ test.each(
     'UTF-16 with tabs': Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
     'big-endian UTF-16': Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16(),
     'UTF-8 whose title starts like a bitmap': `BMX Works League\n${CLEAN}`,
+    'Windows-1252 whose title starts like a bitmap': windows1252fromString(`BMX Works League\n${CLEAN}`),
     'Windows-1252 whose first accent is far down': windows1252fromString(
       `${'Rules '.repeat(50_000)}\n${CLEAN}`,
     ),

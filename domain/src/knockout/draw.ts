@@ -8,7 +8,7 @@ export interface Chance {
 }
 
 /** For two or more entrants. The opening round has a slot for each of its ties and byes. */
-export function drawShape(entrants: number, mode: DrawMode) {
+function drawShape(entrants: number, mode: DrawMode) {
   const slots = 2 ** Math.ceil(Math.log2(entrants)) / 2;
   const byes = slots * 2 - entrants;
   return { slots, byes, ties: slots - byes, round: byes > 0 && mode === 'preliminary' ? 0 : 1 };

@@ -3,7 +3,7 @@ import { MOST_COUNTED, type Notice } from './schemas';
 /** More than this at once are told as one summary. */
 export const MOST_TOLD_SINGLY = 3;
 
-export const SUMMARY_ID = 'summary';
+const SUMMARY_ID = 'summary';
 
 export type Alert = Pick<Notice, 'id' | 'title' | 'body' | 'link'>;
 

@@ -5,7 +5,7 @@ export const CODE_DIGITS = 6;
 const CODE_HINT = `Enter the ${CODE_DIGITS} digits from the email`;
 
 /** People copy codes with spaces in and around them. */
-export const emailedCode = z
+const emailedCode = z
   .string(CODE_HINT)
   .overwrite((typed) => typed.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), CODE_HINT);
