@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { PHONE } from '../tools/browser';
 import { newLeague } from '../tools/leagues';
 import { button } from './support/find';
-import { box, choose, expectRow, fromMenu } from './support/league';
+import { NIGHT, box, choose, expectRow, fromMenu } from './support/league';
 import { expect, test } from './support/test';
 
 test('a secretary creates a league on a phone, generates its fixtures and starts the next season', async ({
