@@ -16,6 +16,9 @@ const HEARTBEAT = Buffer.from(': still here\n\n');
 
 /** One app's open connection. */
 export class Stream {
+  /** Frames wait here until the signals in hand have all been heard. */
+  private static readonly outbox = new Map<Stream, Buffer[]>();
+
   /** Unset while notices are left to the catch-up that is reading them from the database. */
   reader?: Reader;
   /** The member's account changed while a catch-up was reading it. */
@@ -34,22 +37,47 @@ export class Stream {
     return !this.response.destroyed && !this.response.writableEnded;
   }
 
-  send(frame: Buffer, sent?: () => void) {
+  /** A save's change and notice reach a listener in one write, which is most of what a listener costs. */
+  send(frame: Buffer) {
+    const { outbox } = Stream;
+    if (outbox.size === 0) queueMicrotask(Stream.post);
+    const frames = outbox.get(this);
+    if (frames) frames.push(frame);
+    else outbox.set(this, [frame]);
+  }
+
+  /** Most listeners are owed the same frames, and share one copy of them. */
+  private static post() {
+    let last = { frames: [] as Buffer[], bytes: Buffer.alloc(0) };
+    for (const [stream, frames] of Stream.outbox) {
+      const isSame =
+        frames.length === last.frames.length && frames.every((frame, at) => frame === last.frames[at]);
+      if (!isSame) last = { frames, bytes: Buffer.concat(frames) };
+      stream.write(last.bytes);
+    }
+    Stream.outbox.clear();
+  }
+
+  private write(bytes: Buffer, sent?: () => void) {
     if (this.response.writableLength > MAX_UNSENT_BYTES) this.response.destroy();
-    if (this.open) this.response.write(frame, sent);
-    else sent?.();
+    if (!this.open) return sent?.();
+    // Left to itself, Node would hold every listener's bytes back until the last had been queued.
+    this.response.cork();
+    this.response.write(bytes, sent);
+    this.response.uncork();
   }
 
   /** A listener that has not taken the last heartbeat by the next is dropped, however little it owes. */
   beat() {
     if (this.isBeatWaiting) this.response.destroy();
     this.isBeatWaiting = true;
-    this.send(HEARTBEAT, () => (this.isBeatWaiting = false));
+    this.write(HEARTBEAT, () => (this.isBeatWaiting = false));
   }
 
   /** Resolves when what was sent has left, so that a long replay goes at the reader's pace. */
   flushed() {
-    return new Promise<void>((done) => this.send(HEARTBEAT, () => done()));
+    Stream.post();
+    return new Promise<void>((done) => this.write(HEARTBEAT, () => done()));
   }
 
   /** Does not wait for a listener to take what it owes: it will ask again. */
