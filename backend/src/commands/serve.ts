@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
@@ -20,9 +21,10 @@ export async function serve() {
     const { keepDailyBackups } = await import('../backups/shelf');
     app.addHook('onClose', keepDailyBackups(context));
   }
+  const stop = gentleStop(app);
   const address = await blame('HOST and PORT', () => app.listen({ port: config.PORT, host: config.HOST }));
   // Not `once`: under npm, Ctrl-C arrives twice, and the second would end the process at once.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop(app));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
   console.log(`Bowling Competition Manager is at ${address}`);
 }
 
@@ -34,9 +36,20 @@ async function claimSqlite(config: Config) {
   return release;
 }
 
-/** Finishes the requests in flight, without waiting for their connections to fall out of use. */
-function stop(app: FastifyInstance) {
-  setInterval(() => app.server.closeIdleConnections(), 50).unref();
-  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
-  return app.close();
+/** Returns a function that finishes the requests in flight, without waiting for connections to fall out of use. */
+function gentleStop(app: FastifyInstance) {
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket) => sockets.add(socket.once('close', () => sockets.delete(socket))));
+
+  function closeIdle() {
+    app.server.closeIdleConnections();
+    // Browsers open connections ahead of need, and Node does not count one as idle until it has been used.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
+  return () => {
+    setInterval(closeIdle, 50).unref();
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    return app.close();
+  };
 }

@@ -23,10 +23,13 @@ export class Hub implements SignalListener {
     HEARTBEAT_MS,
   ).unref();
   private lastHeard = 0;
+  private closed = false;
 
   constructor(private readonly context: Context) {}
 
   async add(stream: Stream) {
+    // Its request was still being checked when the others were ended.
+    if (this.closed) return stream.end();
     this.streams.add(stream);
     this.byUser.set(stream, [stream.caller.id]);
     // The oldest gives way, since it is the likeliest to be a phone that has left its signal behind.
@@ -76,6 +79,7 @@ export class Hub implements SignalListener {
   }
 
   close() {
+    this.closed = true;
     clearInterval(this.heartbeat);
     this.onGap();
   }

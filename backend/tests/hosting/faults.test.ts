@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { migrate } from '../../src/database/migrate';
@@ -44,9 +45,10 @@ test('kill -9 during saves loses no acknowledged result, and leaves no winner wi
   expect(announced.sort()).toEqual(played.map(labelOf).sort());
 });
 
-test('SIGTERM finishes the save in flight, ends the streams and exits', async () => {
+test('SIGTERM finishes the save in flight, ends streams and unused connections, and exits', async () => {
   const server = await (await scratchSite()).serve();
   const { admin, bowler, path, ties } = await clubWithDraw(server.url);
+  const unused = connect(new URL(server.url).port, '127.0.0.1').resume();
   const stream = await listen(bowler);
   const saving = request(`${server.url}/api/ties/${ties[0].id}`, {
     method: 'PUT',
@@ -56,7 +58,7 @@ test('SIGTERM finishes the save in flight, ends the streams and exits', async ()
   await once(saving, 'continue');
 
   const stopped = server.stop();
-  await expect.poll(() => stream.ended).toBe(true);
+  await expect.poll(() => [stream.ended, unused.closed]).toEqual([true, true]);
   process.kill(server.pid, 'SIGTERM');
   const [answer] = await once(saving.end(JSON.stringify(WIN)), 'response');
   expect(answer.resume().statusCode).toBe(200);
