@@ -59,7 +59,7 @@ export class Stream {
   }
 
   private write(bytes: Buffer, sent?: () => void) {
-    if (this.response.writableLength > MAX_UNSENT_BYTES) this.response.destroy();
+    if (this.response.writableLength + bytes.length > MAX_UNSENT_BYTES) this.response.destroy();
     if (!this.open) return sent?.();
     // Left to itself, Node would hold every listener's bytes back until the last had been queued.
     this.response.cork();
