@@ -189,6 +189,31 @@ test("out of sight, the browser's own notification shows, and tapping it opens t
   expect(await shownBySystem(page)).toEqual([]);
 });
 
+test('with one tab behind another, each result is told once, in the tab in front', async ({
+  open,
+  server,
+  setting,
+}) => {
+  const { ties } = await publishedCompetition(setting, NAMES);
+  const behind = await open(setting.bowler, '/', { permissions: ['notifications'] });
+  await Promise.all([connected(behind, setting.bowler), installed(behind)]);
+  await setVisible(behind, false);
+  const inFront = await behind.context().newPage();
+  await Promise.all([inFront.waitForResponse('**/api/events/*/topics'), inFront.goto(server.url)]);
+  // Timers stand still, so that a busy machine cannot outlast the time for which the tab behind gives way.
+  await behind.clock.install();
+  await behind.clock.pauseAt(Date.now() + 5000);
+  for (const tie of ties.slice(0, 3)) {
+    await score(setting.admin, tie);
+    await expect(toasts(inFront)).toContainText(`${NAMES[tie.slot * 2]} beat`);
+  }
+
+  await behind.clock.resume();
+  await inFront.close();
+  await score(setting.admin, ties[3]);
+  await expect.poll(() => shownBySystem(behind)).toEqual(['Club Singles, round 1: Gus beat Hal 21–18']);
+});
+
 test('notifications can be turned off and a club muted, and both can be undone', async ({
   open,
   setting,

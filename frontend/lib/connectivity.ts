@@ -25,3 +25,6 @@ export function awaitTurnToListen(onTurn: () => void) {
   onTurn();
   return () => {};
 }
+
+/** Lets a copy of the app that the member is looking at tell a notice first. A phone has no other. */
+export async function giveWayToTabInFront() {}

@@ -17,3 +17,6 @@ export function awaitTurnToListen(onTurn: () => void) {
   navigator.locks?.request('event-stream', { signal: leaving.signal }, hold).catch(() => {});
   return () => leaving.abort();
 }
+
+// Long enough for that tab's mark to reach this one's storage.
+export const giveWayToTabInFront = () => new Promise<void>((done) => setTimeout(done, 1000));

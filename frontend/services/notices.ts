@@ -1,6 +1,7 @@
 import { type QueryClient, queryOptions } from '@tanstack/react-query';
 import type { Notice, UnreadNotices } from '@bowls/domain/notices';
 import { api } from './api';
+import { fetchAfresh } from './queryClient';
 
 export const NOTICE_LIST_KEY = ['notices', 'list'];
 
@@ -10,7 +11,7 @@ export const unreadQuery = queryOptions({
   staleTime: 60_000,
 });
 
-export const refreshNotices = (client: QueryClient) => client.invalidateQueries({ queryKey: ['notices'] });
+export const refreshNotices = (client: QueryClient) => fetchAfresh(client, ['notices']);
 
 /** Counts it here, or one result would bring a request from every member at once. */
 export async function countNotice(client: QueryClient, { id, read }: Notice) {

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { isRefusal } from './failure';
 
 export const newQueryClient = () =>
@@ -10,3 +10,14 @@ export const newQueryClient = () =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+
+/**
+ * For news that some answers are out of date. A fetch on its way may predate the news, so it is
+ * followed by one more, however much news comes meanwhile. Invalidating alone would trust a first
+ * fetch, and start a request for each piece of news after that.
+ */
+export async function fetchAfresh(client: QueryClient, queryKey: QueryKey) {
+  const joining = { cancelRefetch: false };
+  await client.refetchQueries({ queryKey, fetchStatus: 'fetching' }, joining);
+  await client.invalidateQueries({ queryKey }, joining);
+}

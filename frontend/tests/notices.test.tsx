@@ -64,6 +64,7 @@ test('a no shows the banner, the app still tells of results, and a yes in Settin
   await score(1);
   await screen.findByText('Ann beat Bob 21–\u206018');
 
+  await tap('Notifications are blocked');
   await tap('Open settings');
   expect(openSettings).toHaveBeenCalled();
   focusManager.setFocused(false);

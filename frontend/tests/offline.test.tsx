@@ -11,6 +11,7 @@ import { Failure } from '@/services/failure';
 import { keepCopies } from '@/services/keptCopies';
 import { countNotice, unreadQuery } from '@/services/notices';
 import { emitterChannel } from '@/services/push/channel';
+import { fetchAfresh } from '@/services/queryClient';
 import { launch, newClub, url } from './support/app';
 
 beforeEach(() => AsyncStorage.clear());
@@ -131,4 +132,18 @@ test('the bell counts a notice once, whether or not a count on its way had inclu
   answer({ count: 2, upTo: '5' });
   await Promise.all(counting);
   expect([client.getQueryData(unreadQuery.queryKey).count, queryFn.mock.calls.length]).toEqual([3, 1]);
+});
+
+test('news that overtakes a first fetch brings one more, however much of it there is', async () => {
+  const client = newClient();
+  const answers = [];
+  const queryFn = () => new Promise((resolve) => answers.push(resolve));
+  const stop = new QueryObserver(client, { queryKey: ['list'], queryFn }).subscribe(() => {});
+  const news = Array.from({ length: 40 }, () => fetchAfresh(client, ['list']));
+  answers[0]('before');
+  await waitFor(() => expect(answers).toHaveLength(2));
+  answers[1]('after');
+  await Promise.all(news);
+  expect([client.getQueryData(['list']), answers.length]).toEqual(['after', 2]);
+  stop();
 });

@@ -55,6 +55,15 @@ test('heartbeats keep one connection open, and silence brings another that resum
   expect(attempts).toMatchObject([{ signal: { aborted: true } }, { resumeAfter: '7' }]);
 });
 
+test('when the signal fades without a word, the app is told and does not wait long on the next attempt', async () => {
+  await start();
+  await receive(ready(4));
+  await pass(45_000);
+  expect(heard).toEqual(['ready', 'lost']);
+  await pass(17_000);
+  expect(attempts.map(({ signal }) => signal.aborted)).toEqual([true, true, false]);
+});
+
 test('a replay that is cut off part way is handed on once, whole and in order', async () => {
   await resetTold(userId, '2');
   await start();

@@ -42,7 +42,7 @@ export const streamQuery = z.object({ stream: field.id.optional() });
 export type PushMessage =
   /** Everything missed has been sent, and what follows is new. */
   | { event: 'ready'; data: { upTo: string } }
-  /** Said by the app's own channel when it keeps failing to connect. */
+  /** Said by the app's own channel when it falls silent or keeps failing to connect. */
   | { event: 'lost'; data: Record<string, never> }
   | { event: 'notice'; data: Notice }
   /** In place of `notice` for a member who has turned notifications off. */

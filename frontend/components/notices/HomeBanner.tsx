@@ -3,13 +3,13 @@ import { usePermission } from '@/store/permission';
 import { remember, useRemembered } from '@/store/remembered';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { PermissionBanner } from './PermissionBanner';
+import { PermissionRow } from './PermissionRow';
 import { useNoticeSettings } from './useNoticeSettings';
 
 const DISMISSED = 'permissionBannerDismissed';
 
 /** At most one thing that the app has to say about itself. On Home nothing is half typed, so it is safe to act on. */
-export function HomeBanner() {
+export function HomeBanner({ isFirstTab }: { isFirstTab: boolean }) {
   const hasUpdate = useHasUpdate();
   const permission = usePermission();
   const dismissed = useRemembered(DISMISSED);
@@ -21,7 +21,8 @@ export function HomeBanner() {
       <Banner tone="good" icon="system-update" message="A new version of the app is ready." action={update} />
     );
   }
+  if (!isFirstTab || (permission !== 'unasked' && permission !== 'denied')) return null;
   // Shown before the settings arrive too, so that the list below does not jump.
   if (pushOptIn === false || dismissed === permission) return null;
-  return <PermissionBanner onDismiss={() => remember(DISMISSED, permission)} />;
+  return <PermissionRow permission={permission} onDismiss={() => remember(DISMISSED, permission)} />;
 }

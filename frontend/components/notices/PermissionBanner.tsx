@@ -2,7 +2,6 @@ import { Linking, Platform } from 'react-native';
 import { askPermission, usePermission } from '@/store/permission';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { Row } from '../common/layout';
 
 const onWeb = Platform.OS === 'web';
 
@@ -13,8 +12,8 @@ const WORDS = {
     : 'Notifications are blocked. News still shows under the bell.',
 };
 
-/** Says why before the system asks, or that the system has said no. With `onDismiss` it can be put away. */
-export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }) {
+/** Says why before the system asks, or that the system has said no. */
+export function PermissionBanner() {
   const permission = usePermission();
   if (permission !== 'unasked' && permission !== 'denied') return null;
   const isDenied = permission === 'denied';
@@ -24,13 +23,11 @@ export function PermissionBanner({ onDismiss }: { onDismiss?: () => void }) {
       icon={isDenied ? 'notifications-off' : 'notifications-active'}
       message={WORDS[permission]}
       action={
-        <Row gap="sm" wrap style={{ flexShrink: 1, marginLeft: 'auto' }}>
-          {!isDenied && <Button kind="plain" label="Allow notifications" onPress={askPermission} />}
-          {isDenied && !onWeb && (
-            <Button kind="plain" label="Open settings" onPress={() => Linking.openSettings()} />
-          )}
-          {onDismiss && <Button kind="link" label={isDenied ? 'Hide' : 'Not now'} onPress={onDismiss} />}
-        </Row>
+        isDenied ? (
+          !onWeb && <Button kind="plain" label="Open settings" onPress={() => Linking.openSettings()} />
+        ) : (
+          <Button kind="plain" label="Allow notifications" onPress={askPermission} />
+        )
       }
     />
   );

@@ -15,6 +15,7 @@ import {
   unreadQuery,
 } from '@/services/notices';
 import { noticeTeller } from '@/services/push/teller';
+import { fetchAfresh } from '@/services/queryClient';
 import { checkPermission, usePermission } from '@/store/permission';
 import { useUserId } from '@/store/session';
 import { dismissNoticeToasts, toast } from '@/store/toasts';
@@ -34,7 +35,7 @@ function useLiveCount() {
     if (event === 'read' || event === 'account') void refreshNotices(client);
     if (event !== 'notice' && event !== 'listed') return;
     void countNotice(client, data);
-    void client.invalidateQueries({ queryKey: NOTICE_LIST_KEY });
+    void fetchAfresh(client, NOTICE_LIST_KEY);
   });
 }
 

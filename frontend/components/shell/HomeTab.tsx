@@ -61,7 +61,7 @@ function ClubTab<Summary>({
         </>
       }
     >
-      <HomeBanner />
+      <HomeBanner isFirstTab={tab === 'index'} />
       {isAdmin && create && (
         <Button
           icon="add"

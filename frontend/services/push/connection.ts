@@ -7,6 +7,7 @@ import { SERVER_URL } from '@/lib/server';
 // The server sends a heartbeat every 20 seconds.
 const OVERDUE_MS = 25_000;
 const DEAD_MS = 45_000;
+const UNANSWERED_MS = 15_000;
 
 interface Options {
   token: string;
@@ -14,7 +15,7 @@ interface Options {
   onMessage: (message: PushMessage, eventId: string | undefined) => void;
 }
 
-/** One attempt at the event stream. `ended` resolves however it ends, with the status if there was one. */
+/** One attempt at the event stream. `ended` resolves however it ends, with the status if one came. */
 export function openConnection({ token, resumeAfter, onMessage }: Options) {
   const id = newId();
   const aborter = new AbortController();
@@ -24,8 +25,14 @@ export function openConnection({ token, resumeAfter, onMessage }: Options) {
       onMessage({ event, data: JSON.parse(data) } as PushMessage, eventId),
   });
   let heardAt = Date.now();
-  let watchdog = setTimeout(drop, DEAD_MS);
+  let watchdog = setTimeout(drop, UNANSWERED_MS);
   let status: number | undefined;
+  let fellSilent = false;
+
+  function giveUp() {
+    fellSilent = true;
+    drop();
+  }
 
   async function read() {
     const response = await fetch(`${SERVER_URL}/api/events?stream=${id}`, {
@@ -43,7 +50,7 @@ export function openConnection({ token, resumeAfter, onMessage }: Options) {
     ) {
       heardAt = Date.now();
       clearTimeout(watchdog);
-      watchdog = setTimeout(drop, DEAD_MS);
+      watchdog = setTimeout(giveUp, DEAD_MS);
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   }
@@ -53,7 +60,7 @@ export function openConnection({ token, resumeAfter, onMessage }: Options) {
   const ended = Promise.race([read().catch(() => {}), dropped]).then(() => {
     clearTimeout(watchdog);
     drop();
-    return status;
+    return { status, fellSilent };
   });
 
   return {

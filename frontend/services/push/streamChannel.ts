@@ -59,13 +59,13 @@ export function streamChannel({ token, userId }: Session): PushChannel {
       clearTimeout(retry);
       if (connection || !isWanted()) return;
       connection = openConnection({ token, resumeAfter: lastEventId, onMessage });
-      const status = await connection.ended;
+      const { status, fellSilent } = await connection.ended;
       failures = readyAt && Date.now() - readyAt > SETTLED_MS ? 0 : failures + 1;
       connection = readyAt = undefined;
       if (!isWanted()) return;
       // An ordinary call then meets the 401 too, and signs the member out.
       if (status === 401) emitter.emit({ event: 'account', data: {} });
-      if (failures === FAILURES_WHEN_LOST) emitter.emit({ event: 'lost', data: {} });
+      if (fellSilent || failures === FAILURES_WHEN_LOST) emitter.emit({ event: 'lost', data: {} });
       // Random, so that a club's phones do not all come back in the same instant after a restart.
       const wait = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * (0.5 + Math.random() / 2);
       retry = setTimeout(connect, wait);

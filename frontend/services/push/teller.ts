@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { type Alert, type Notice, type PushMessage, alertsFor } from '@bowls/domain/notices';
+import { giveWayToTabInFront } from '@/lib/connectivity';
 import { notifications } from '@/lib/notifications';
 import { claimUntold } from './toldMark';
 
@@ -12,6 +13,7 @@ export function noticeTeller(userId: string, showInApp: (alerts: Alert[], upTo: 
   let upTo: string | undefined;
 
   async function tell() {
+    if (!focusManager.isFocused()) await giveWayToTabInFront();
     // Waiting here also gathers the notices that arrive together.
     const isAllowed = (await notifications.permission()) === 'granted';
     const isLooking = focusManager.isFocused();
