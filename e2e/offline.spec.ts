@@ -150,6 +150,20 @@ test('the browser finds the app fit to install', async ({ open, setting }) => {
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 });
 
+test('a first download that is cut short is tried again when the signal returns', async ({
+  open,
+  setting,
+}) => {
+  const page = await open(setting.bowler, '/settings/help');
+  await installed(page);
+  // What the browser itself does with a worker that could not fetch all its files.
+  await page.evaluate(async () => (await navigator.serviceWorker.ready).unregister());
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  const isActive = async () => Boolean((await navigator.serviceWorker.getRegistration())?.active);
+  await expect.poll(() => page.evaluate(isActive)).toBe(true);
+});
+
 test('a new release waits while the old one works on, then replaces it on Update or on the next opening', async ({
   open,
 }) => {

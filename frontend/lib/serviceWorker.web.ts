@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
@@ -9,21 +9,29 @@ export const useHasUpdate = create(() => false);
 
 let started = false;
 
+// With no signal or no room the app carries on as it is, and tries again later.
+const ignore = () => {};
+
 /** Keeps every screen on the device, by the worker that scripts/serviceWorker.ts builds. It needs HTTPS. */
 export function useServiceWorker() {
   useEffect(() => {
     if (started || __DEV__ || !('serviceWorker' in navigator)) return;
     started = true;
-    // With no signal or no room the app carries on as it is, and tries again when next opened.
-    register().catch(() => {});
+    start().catch(ignore);
   }, []);
 }
 
-async function register() {
-  const workers = navigator.serviceWorker;
-  if ((await workers.getRegistration())?.waiting) return applyUpdate();
+async function start() {
+  if ((await navigator.serviceWorker.getRegistration())?.waiting) return applyUpdate();
+  // An app on the home screen may stay open for weeks.
+  for (const manager of [focusManager, onlineManager])
+    manager.subscribe((isBack) => isBack && fetchRelease().catch(ignore));
+  await fetchRelease();
+}
 
-  const registration = await workers.register('/service-worker.js');
+/** Registers each time, since a browser forgets a worker whose first download was cut short. */
+async function fetchRelease() {
+  const registration = await navigator.serviceWorker.register('/service-worker.js');
   function watchInstalling() {
     const { installing, active } = registration;
     installing?.addEventListener('statechange', () => {
@@ -31,9 +39,8 @@ async function register() {
     });
   }
   watchInstalling();
-  registration.addEventListener('updatefound', watchInstalling);
-  // An app on the home screen may stay open for weeks.
-  focusManager.subscribe((focused) => focused && registration.update().catch(() => {}));
+  registration.onupdatefound = watchInstalling;
+  if (registration.active) await registration.update();
 }
 
 export async function applyUpdate() {
