@@ -203,7 +203,14 @@ test('a new release waits while the old one works on, then replaces it on Update
     await setVisible(page, true);
     await expect(button(page, 'Update')).toBeVisible();
     await page.reload();
-    await expect(page.locator('html')).toHaveAttribute('data-release', 'third');
+    await expect(button(page, 'Update')).toBeVisible();
+    const home = page.url();
+    // The browser changes over a moment after the last tab has left.
+    await expect(async () => {
+      await page.goto('about:blank');
+      await page.goto(home);
+      expect(await page.locator('html').getAttribute('data-release')).toBe('third');
+    }).toPass({ timeout: 30_000 });
     await page.close();
   } finally {
     app.server.closeAllConnections();
