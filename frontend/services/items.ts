@@ -28,7 +28,9 @@ export function acceptChange(client: QueryClient, change: Change) {
   const queryKey = itemKey(change.id);
   heard.set(change.id, Math.max(change.revision, heard.get(change.id) ?? 0));
   const cached = client.getQueryData<ItemHead>(queryKey);
-  const next = cached && applyChange(cached, change);
+  // A server that reports an older revision has been restored from a backup, so the copy is of a lost history.
+  const isAhead = cached && !change.patch && change.revision < cached.revision;
+  const next = cached && !isAhead && applyChange(cached, change);
   if (!next) void client.invalidateQueries({ queryKey }, { cancelRefetch: false });
   else if (next !== cached) client.setQueryData(queryKey, next);
 }
