@@ -82,7 +82,11 @@ test('a server error or a dead network keeps the copy and the sign-in, and offer
     await expect(page.getByText(line)).toBeVisible();
     await expect(page.getByText('Oak').first()).toBeVisible();
   }
-  await page.route('**/api/leagues/*', (route) => route.continue());
+  // The app also retries by itself, so the network comes back only with the tap.
+  await page.evaluate(() => addEventListener('click', () => (window.tapped = true), true));
+  await page.route('**/api/leagues/*', async (route) =>
+    (await page.evaluate(() => window.tapped)) ? route.continue() : route.abort('timedout'),
+  );
   await button(page, 'Try again').click();
   await expect(page.getByText(/last updated/)).toHaveCount(0);
 });
