@@ -11,7 +11,17 @@ const addressOf = (file) => file.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '
 
 export const SIGNED_OUT_SCREENS = ROUTES.filter((file) => !file.startsWith('/(member)')).map(addressOf);
 
-/** The address of every member's screen in the demo season. It starts a card on `page`, since some screens need one. */
+async function startCard(page, url) {
+  await page.goto(`${url}/scorecards/new`);
+  await page.getByLabel('Player', { exact: true }).fill('Ada Toucher');
+  await page.getByLabel('Opponent', { exact: true }).fill('Bert Woods');
+  await button(page, 'Start card').click();
+  await button(page, '3 shots to Ada Toucher').click();
+  await page.getByRole('heading', { name: 'End 2' }).waitFor();
+  return new URL(page.url()).pathname;
+}
+
+/** The address of every member's screen in the demo season. It starts cards on `page` for those that need one. */
 export async function memberScreens(page, { admin, club }) {
   const listed = async (list) => (await admin.get(`/clubs/${club.id}/${list}`)).items;
   const whole = async (list, name = /./) =>
@@ -21,12 +31,9 @@ export async function memberScreens(page, { admin, club }) {
   const league = await whole('leagues', /District/);
   const fixtures = await whole('fixture-lists');
 
-  await page.goto(`${admin.url}/scorecards/new`);
-  await page.getByLabel('Player', { exact: true }).fill('Ada Toucher');
-  await page.getByLabel('Opponent', { exact: true }).fill('Bert Woods');
-  await button(page, 'Start card').click();
-  await button(page, '3 shots to Ada Toucher').click();
-  await page.getByRole('heading', { name: 'End 2' }).waitFor();
+  const finished = await startCard(page, admin.url);
+  await button(page, 'Finish').click();
+  await page.waitForURL(/sign$/);
 
   const examples = {
     '/competitions/[id]/byes': `/competitions/${draft.id}/byes`,
@@ -34,7 +41,8 @@ export async function memberScreens(page, { admin, club }) {
     '/leagues/[id]': `/leagues/${league.id}`,
     '/fixture-lists/[id]': `/fixture-lists/${fixtures.id}`,
     '/live-events/[id]': `/live-events/${(await whole('live-events')).id}`,
-    '/scorecards/mine/[id]': new URL(page.url()).pathname,
+    '/scorecards/mine/[id]/sign': `${finished}/sign`,
+    '/scorecards/mine/[id]': await startCard(page, admin.url),
     '[tieId]': competition.ties.find(isReady).id,
     '[fixtureId]': league.fixtures[0].id,
     '[teamId]': league.roster[0].id,
