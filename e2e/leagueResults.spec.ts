@@ -119,6 +119,7 @@ test('a fixture is added, postponed, rearranged and deleted, and the history say
 }) => {
   const { path } = await newLeague(setting);
   const page = await open(setting.admin, `${path}?view=fixtures`, { viewport: PHONE });
+  await page.clock.setFixedTime('2027-04-01T12:00Z');
   await button(page, /Add a fixture/).click();
   await choose(page, 'Home team: Choose', 'Oak');
   await choose(page, 'Away team: Choose', 'Oak');

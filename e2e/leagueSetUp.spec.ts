@@ -10,6 +10,7 @@ test('a secretary creates a league on a phone, generates its fixtures and starts
   setting,
 }) => {
   const page = await open(setting.admin, '/leagues', { viewport: PHONE });
+  await page.clock.setFixedTime('2027-04-01T12:00Z');
   await button(page, 'Create a league').click();
   await page.reload();
   await box(page, 'League name').fill('Pairs 2027');
